@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const modelFailureSchema = z.object({
+  kind: z.enum([
+    'key_rejected',
+    'no_credit',
+    'daily_quota',
+    'not_permitted',
+    'rate_limited',
+    'too_large',
+    'overloaded',
+    'model_unavailable',
+    'no_connection',
+    'timeout',
+    'spending_limit',
+    'unknown',
+  ]),
+  providerId: z.string(),
+  providerLabel: z.string(),
+  /** The provider's own explanation, with any key redacted. */
+  detail: z.string().optional(),
+});
+
+export type ModelFailure = z.infer<typeof modelFailureSchema>;

@@ -1,0 +1,27 @@
+import type { Observable } from 'rxjs';
+import type { ModelClient } from './ModelClient';
+
+/** A model of a connected provider. */
+export interface AvailableModel {
+  /** `<providerId>/<remoteName>`. */
+  id: string;
+  providerId: string;
+  providerLabel: string;
+  remoteName: string;
+  displayName: string;
+  isStarred: boolean;
+  toolSupport: 'supported' | 'unsupported' | 'unknown';
+  canReadImages: boolean;
+  canReadPdf: boolean;
+  contextTokenLimit: number;
+}
+
+export interface ModelService {
+  observeModels(): Observable<AvailableModel[]>;
+  /** A null or deleted `modelId` selects the default model. Emits null without a provider. */
+  observeModel(modelId: string | null): Observable<AvailableModel | null>;
+  /** The current value of `observeModel`. */
+  findModel(modelId: string | null): Promise<AvailableModel | null>;
+  setDefaultModel(modelId: string): Promise<void>;
+  createModelClient(model: AvailableModel): ModelClient;
+}
