@@ -1,0 +1,107 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { SIZE, SPACING, useTheme, type ColorName } from './theme';
+import { useIsLargeText } from './useIsLargeText';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The current value, shown on the right. */
+  value?: string;
+  icon?: IconComponent;
+  iconColor?: ColorName;
+  /** Replaces `icon`, for example with an `IconTile`. */
+  leading?: ReactNode;
+  /** Content on the right. In a row with `onPress` it must not be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a row with `onPress` that is not destructive or selectable. */
+  hasChevron?: boolean;
+  /** When set, the row is a radio button. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { onPress, isSelected } = props;
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <ListRowContent {...props} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.fill }]}
+    >
+      <ListRowContent {...props} />
+    </Pressable>
+  );
+}
+
+function ListRowContent({
+  title,
+  subtitle,
+  value,
+  icon,
+  iconColor,
+  leading,
+  trailing,
+  onPress,
+  isSelected,
+  isDestructive = false,
+  hasChevron = onPress !== undefined && !isDestructive && isSelected === undefined,
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const titleColor = isDestructive ? 'danger' : 'text';
+  const valueText = value ? (
+    <Text color="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
+  return (
+    <>
+      {leading ?? (icon && <Icon icon={icon} color={iconColor ?? titleColor} />)}
+      <View style={[styles.content, { borderTopColor: colors.border }]}>
+        <View style={styles.text}>
+          <Text weight="medium" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+          {isLargeText && valueText}
+        </View>
+        {!isLargeText && valueText}
+        {trailing}
+        {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.lg },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZE.row + 1,
+    paddingRight: SPACING.lg,
+    borderTopWidth: 1,
+  },
+  text: { flex: 1, paddingVertical: 11 },
+  value: { maxWidth: '55%', textAlign: 'right', paddingVertical: SPACING.sm },
+});
