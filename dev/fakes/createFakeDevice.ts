@@ -1,0 +1,60 @@
+import { BehaviorSubject, distinctUntilChanged } from 'rxjs';
+import type { DevicePlatform } from '../../src/core/device/DevicePlatform';
+import { createFakeBiometrics, type FakeBiometrics } from './createFakeBiometrics';
+import { createFakeClock, type FakeClock } from './createFakeClock';
+import { createFakeFileStorage, type FakeFileStorage } from './createFakeFileStorage';
+import { createFakeKeychain, type FakeKeychain } from './createFakeKeychain';
+import { createFakeSystemUi, type FakeSystemUi } from './createFakeSystemUi';
+
+export interface FakeDevice extends DevicePlatform {
+  readonly clock: FakeClock;
+  readonly keychain: FakeKeychain;
+  readonly biometrics: FakeBiometrics;
+  readonly fileStorage: FakeFileStorage;
+  readonly systemUi: FakeSystemUi;
+  advanceTime(durationMs: number): void;
+  setOnline(isOnline: boolean): void;
+  setActive(isActive: boolean): void;
+}
+
+export interface FakeDeviceOptions {
+  /** Answers requests while the device is online. By default every request fails. */
+  fetch?: typeof fetch;
+}
+
+async function rejectRequest(): Promise<Response> {
+  throw new TypeError('Network request failed');
+}
+
+async function hashText(text: string): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** An in-memory device that runs in Node and in a web page. */
+export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
+  const fetchOnline = options.fetch ?? rejectRequest;
+  const clock = createFakeClock();
+  const isOnline$ = new BehaviorSubject(true);
+  const isActive$ = new BehaviorSubject(true);
+
+  return {
+    operatingSystem: 'ios',
+    locale: { languageTag: 'en-US', temperatureUnit: 'fahrenheit' },
+    clock,
+    keychain: createFakeKeychain(),
+    biometrics: createFakeBiometrics(),
+    fileStorage: createFakeFileStorage(),
+    systemUi: createFakeSystemUi(),
+    connectivity: {
+      isOnline: async () => isOnline$.value,
+      isOnline$: isOnline$.pipe(distinctUntilChanged()),
+    },
+    appLifecycle: { isActive$: isActive$.pipe(distinctUntilChanged()) },
+    cryptography: { createUuid: () => crypto.randomUUID(), hashText },
+    fetch: (input, init) => (isOnline$.value ? fetchOnline(input, init) : rejectRequest()),
+    advanceTime: clock.advanceTime,
+    setOnline: (isOnline) => isOnline$.next(isOnline),
+    setActive: (isActive) => isActive$.next(isActive),
+  };
+}

@@ -1,0 +1,15 @@
+import type { DemoSite } from './DemoSite';
+import { createRestaurantSite } from './restaurant/createRestaurantSite';
+
+const SITE_FACTORIES = {
+  restaurant: createRestaurantSite,
+} satisfies Record<string, () => DemoSite>;
+
+export type DemoSitesByName = {
+  readonly [Name in keyof typeof SITE_FACTORIES]: ReturnType<(typeof SITE_FACTORIES)[Name]>;
+};
+
+export function createDemoSites(): DemoSitesByName {
+  const entries = Object.entries(SITE_FACTORIES).map(([name, createSite]) => [name, createSite()]);
+  return Object.fromEntries(entries) as DemoSitesByName;
+}
