@@ -1,0 +1,18 @@
+import { auditEventCollection } from '../audit/auditEventCollection';
+import { chatCollection } from '../chats/chatCollection';
+import { messageCollection } from '../chats/messageCollection';
+import { providerCollection } from '../providers/providerCollection';
+import { runCollection } from '../runs/runCollection';
+import { runStepCollection } from '../runs/runStepCollection';
+import { settingCollection } from '../settings/settingCollection';
+
+/** RxDB's free build allows 13 open collections in one process. */
+export const collectionDefinitions = {
+  audit_events: auditEventCollection,
+  chats: chatCollection,
+  messages: messageCollection,
+  providers: providerCollection,
+  run_steps: runStepCollection,
+  runs: runCollection,
+  settings: settingCollection,
+};

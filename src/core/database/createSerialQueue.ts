@@ -1,0 +1,11 @@
+export type Enqueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs operations one at a time, in order, also after a rejection. */
+export function createSerialQueue(): Enqueue {
+  let tail: Promise<unknown> = Promise.resolve();
+  return (operation) => {
+    const result = tail.then(operation);
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}

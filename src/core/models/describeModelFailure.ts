@@ -1,0 +1,78 @@
+import type { ModelFailure } from './ModelFailure';
+
+export interface ModelFailureDescription {
+  title: string;
+  description: string;
+  fix: 'edit_key' | 'choose_model' | 'retry' | null;
+}
+
+const DESCRIPTIONS: Record<
+  ModelFailure['kind'],
+  (failure: ModelFailure) => ModelFailureDescription
+> = {
+  key_rejected: ({ providerLabel }) => ({
+    title: 'Key rejected',
+    description: `${providerLabel} didn’t accept your key. Check it, or create a new one.`,
+    fix: 'edit_key',
+  }),
+  no_credit: ({ providerLabel }) => ({
+    title: 'No credit left',
+    description: `Add credit to your ${providerLabel} account, then try again.`,
+    fix: 'retry',
+  }),
+  daily_quota: ({ providerLabel }) => ({
+    title: 'Daily limit reached',
+    description: `You’ve used today’s ${providerLabel} allowance for this model. Choose another, or try tomorrow.`,
+    fix: 'choose_model',
+  }),
+  not_permitted: ({ providerLabel, detail }) => ({
+    title: 'Not permitted',
+    description: detail ?? `${providerLabel} doesn’t allow this request for your account.`,
+    fix: 'choose_model',
+  }),
+  rate_limited: ({ providerLabel }) => ({
+    title: 'Rate limited',
+    description: `${providerLabel} is getting too many requests from your key. Wait a minute, then try again.`,
+    fix: 'retry',
+  }),
+  too_large: () => ({
+    title: 'Too much for this model',
+    description: 'Start a new chat, or choose a model that can read more.',
+    fix: 'choose_model',
+  }),
+  overloaded: ({ providerLabel }) => ({
+    title: `${providerLabel} is busy`,
+    description: 'The problem is on their side. Try again in a moment.',
+    fix: 'retry',
+  }),
+  model_unavailable: ({ providerLabel }) => ({
+    title: 'Model unavailable',
+    description: `${providerLabel} doesn’t offer this model to your account. Choose another.`,
+    fix: 'choose_model',
+  }),
+  no_connection: ({ providerLabel }) => ({
+    title: 'No connection',
+    description: `${providerLabel} can’t be reached. Check your connection, then try again.`,
+    fix: 'retry',
+  }),
+  timeout: ({ providerLabel }) => ({
+    title: 'No answer',
+    description: `${providerLabel} sent nothing for a minute. Try again.`,
+    fix: 'retry',
+  }),
+  spending_limit: () => ({
+    title: 'Monthly limit reached',
+    description: 'Raise your spending limit in Settings to continue.',
+    fix: null,
+  }),
+  unknown: ({ providerLabel, detail }) => ({
+    title: `${providerLabel} couldn’t answer`,
+    description: detail ?? 'Something unexpected happened. Try again.',
+    fix: 'retry',
+  }),
+};
+
+/** Returns the cause of `failure` and its fix, in the user's words. */
+export function describeModelFailure(failure: ModelFailure): ModelFailureDescription {
+  return DESCRIPTIONS[failure.kind](failure);
+}

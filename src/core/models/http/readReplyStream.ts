@@ -1,0 +1,77 @@
+import type { LanguageModelV4StreamPart } from '@ai-sdk/provider';
+import type { ProviderConnection } from '../ModelBackend';
+import type { FinishReason, ModelEvent } from '../ModelClient';
+import type { InactivityTimeout } from '../../network/startInactivityTimeout';
+import { classifyProviderError } from './classifyProviderError';
+import { createReplyCollector } from './createReplyCollector';
+
+type FinalEvent = Extract<ModelEvent, { kind: 'finish' | 'failure' }>;
+type FinishPart = Extract<LanguageModelV4StreamPart, { type: 'finish' }>;
+
+const FINISH_REASONS: Partial<Record<FinishPart['finishReason']['unified'], FinishReason>> = {
+  stop: 'stop',
+  'tool-calls': 'tool_calls',
+  length: 'length',
+  'content-filter': 'refusal',
+};
+
+/** Returns undefined when the provider sent no reason, which means that the stream was cut. */
+function convertFinishPart(
+  { finishReason, usage }: FinishPart,
+  { providerId, providerLabel }: ProviderConnection,
+): FinalEvent | undefined {
+  if (finishReason.raw === undefined || finishReason.unified === 'interrupted') return undefined;
+  const reason = FINISH_REASONS[finishReason.unified];
+  if (!reason) {
+    const detail = `The model stopped early (${finishReason.raw}). Try again.`;
+    return { kind: 'failure', failure: { kind: 'unknown', providerId, providerLabel, detail } };
+  }
+  return {
+    kind: 'finish',
+    reason,
+    usage: {
+      inputTokens: usage.inputTokens.total ?? 0,
+      cachedInputTokens: usage.inputTokens.cacheRead ?? 0,
+      outputTokens: usage.outputTokens.total ?? 0,
+    },
+  };
+}
+
+/** Yields deltas as they arrive, and whole parts only once the outcome of the reply is known. */
+export async function* readReplyStream(
+  stream: ReadableStream<LanguageModelV4StreamPart>,
+  connection: ProviderConnection,
+  timeout: InactivityTimeout,
+): AsyncGenerator<ModelEvent> {
+  const reader = stream.getReader();
+  const collector = createReplyCollector();
+  let finalEvent: FinalEvent | undefined;
+
+  for (;;) {
+    // A failed read is a lost connection or an abort, and ends the stream without `finalEvent`.
+    const { value } = await reader.read().catch(() => ({ value: undefined }));
+    if (!value) break;
+    timeout.resetTimer();
+    collector.addStreamPart(value);
+    if (value.type === 'text-delta' && value.delta) yield { kind: 'text_delta', text: value.delta };
+    if (value.type === 'reasoning-delta' && value.delta) {
+      yield { kind: 'reasoning_delta', text: value.delta };
+    }
+    if (value.type === 'finish') finalEvent ??= convertFinishPart(value, connection);
+    if (value.type === 'error') {
+      finalEvent = { kind: 'failure', failure: classifyProviderError(value.error, connection) };
+      break;
+    }
+  }
+
+  const { providerId, providerLabel } = connection;
+  const kind = timeout.hasExpired() ? 'timeout' : 'no_connection';
+  finalEvent ??= { kind: 'failure', failure: { kind, providerId, providerLabel } };
+  // A call in a cut-off reply can have partial arguments, so it must never be executed.
+  const isComplete =
+    finalEvent.kind === 'finish' && ['stop', 'tool_calls'].includes(finalEvent.reason);
+  for (const part of collector.getParts()) {
+    if (isComplete || part.kind !== 'tool_call') yield { kind: 'part', part };
+  }
+  yield finalEvent;
+}

@@ -1,0 +1,37 @@
+import type { AuditLog } from '../audit/AuditLog';
+import type { Database } from '../database/Database';
+import type { DevicePlatform } from '../device/DevicePlatform';
+import { createModelService } from '../models/createModelService';
+import { createHttpModelBackend } from '../models/http/createHttpModelBackend';
+import type { ModelBackend } from '../models/ModelBackend';
+import type { ModelService } from '../models/ModelService';
+import { createAuditedFetch } from '../network/createAuditedFetch';
+import type { SettingsService } from '../settings/SettingsService';
+import { createProviderService } from './createProviderService';
+import { createProviderStore } from './createProviderStore';
+import type { ProviderService } from './ProviderService';
+
+interface Dependencies {
+  platform: DevicePlatform;
+  database: Database;
+  settings: SettingsService;
+  auditLog: AuditLog;
+  modelBackend?: ModelBackend;
+}
+
+export function createModelServices(dependencies: Dependencies): {
+  providers: ProviderService;
+  models: ModelService;
+} {
+  const { platform, database, settings, auditLog } = dependencies;
+  const { clock, connectivity, cryptography, fileStorage, keychain } = platform;
+  const auditedFetch = createAuditedFetch({ fetch: platform.fetch, auditLog });
+  const modelBackend =
+    dependencies.modelBackend ??
+    createHttpModelBackend({ auditedFetch, auditLog, clock, fileStorage });
+  const providerStore = createProviderStore({ database, keychain, connectivity });
+  return {
+    providers: createProviderService({ providerStore, modelBackend, clock, cryptography }),
+    models: createModelService({ providerStore, settings, modelBackend }),
+  };
+}
