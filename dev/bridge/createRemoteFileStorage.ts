@@ -1,0 +1,17 @@
+import type { FileStorage } from '../../src/core/device/DevicePlatform';
+import type { Bridge } from './connectBridge';
+
+export function createRemoteFileStorage(
+  { server: { fileStorage } }: Bridge,
+  deviceId: string,
+): FileStorage {
+  return {
+    writeBytes: fileStorage.writeBytes,
+    readBytes: fileStorage.readBytes,
+    getSizeBytes: fileStorage.getSizeBytes,
+    listFiles: fileStorage.listFiles,
+    moveFile: fileStorage.moveFile,
+    deletePath: fileStorage.deletePath,
+    getUri: (path) => `${location.origin}/preview/file?${new URLSearchParams({ deviceId, path })}`,
+  };
+}

@@ -1,0 +1,5 @@
+import type { Preview } from '../phone/createPreview';
+
+export interface PanelSectionProps {
+  preview: Preview;
+}

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+import type { PanelSectionProps } from './PanelSectionProps';
+import { BiometricsSection } from './sections/BiometricsSection';
+import { ClockSection } from './sections/ClockSection';
+import { DataSection } from './sections/DataSection';
+import { DisplaySection } from './sections/DisplaySection';
+import { NetworkSection } from './sections/NetworkSection';
+
+export const PANEL_SECTIONS: Record<string, ComponentType<PanelSectionProps>> = {
+  Data: DataSection,
+  Display: DisplaySection,
+  Network: NetworkSection,
+  Biometrics: BiometricsSection,
+  Clock: ClockSection,
+};

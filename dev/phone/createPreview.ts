@@ -1,0 +1,96 @@
+import { fromEvent, type BehaviorSubject } from 'rxjs';
+import type { AppPlatform } from '../../src/app/startApp';
+import { connectBridge, type Bridge } from '../bridge/connectBridge';
+import { createRemoteBrowser } from '../bridge/createRemoteBrowser';
+import { createRemoteFileStorage } from '../bridge/createRemoteFileStorage';
+import { createRemoteSqliteDriver } from '../bridge/createRemoteSqliteDriver';
+import { fetchThroughServer } from '../bridge/fetchThroughServer';
+import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import { createScriptedProviderFetch } from '../model/createScriptedProviderFetch';
+import { createBrowserView } from './createBrowserView';
+import { createPreviewBiometrics, type PreviewBiometrics } from './createPreviewBiometrics';
+import { createPreviewDisplay, type PreviewDisplay } from './createPreviewDisplay';
+import { createPreviewSystemUi } from './createPreviewSystemUi';
+import { createStoredKeychain } from './createStoredKeychain';
+import { createStoredValue } from './createStoredValue';
+import { showSystemAlert } from './systemOverlays';
+
+/** The previewed phone: what the app receives, and the controls that the panel and tests use. */
+export interface Preview {
+  readonly platform: AppPlatform;
+  readonly server: Bridge['server'];
+  readonly biometrics: PreviewBiometrics;
+  readonly display: PreviewDisplay;
+  readonly systemUiCalls: FakeDevice['systemUi']['calls'];
+  readonly isOnline$: BehaviorSubject<boolean>;
+  /** When true, the next page load adds the sample data before the app starts. */
+  readonly isSampleDataRequested$: BehaviorSubject<boolean>;
+  setActive(isActive: boolean): void;
+  advanceTime(durationMs: number): void;
+  /** Erases all state. The next page load starts as a fresh install. */
+  eraseDevice(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    preview: Preview;
+    readonly isLivePreview: boolean;
+  }
+}
+
+const REPLY_CHUNK_DELAY_MS = 40;
+
+function showDisconnectedAlert(): void {
+  showSystemAlert(
+    'Preview disconnected',
+    'The server stopped, or this phone is open in another tab. Reload to continue.',
+  );
+}
+
+export function createPreview(): Preview {
+  const deviceId = createStoredValue('deviceId', crypto.randomUUID()).value;
+  const bridge = connectBridge(deviceId, showDisconnectedAlert);
+  const device = createFakeDevice({
+    fetch: window.isLivePreview
+      ? fetchThroughServer
+      : createScriptedProviderFetch({ chunkDelayMs: REPLY_CHUNK_DELAY_MS }),
+  });
+  const biometrics = createPreviewBiometrics();
+
+  const clockOffsetMs$ = createStoredValue('clockOffsetMs', 0);
+  device.advanceTime(clockOffsetMs$.value);
+  const isOnline$ = createStoredValue('isOnline', true);
+  isOnline$.subscribe((isOnline) => {
+    device.setOnline(isOnline);
+    void bridge.server.setOnline(isOnline);
+  });
+  fromEvent(document, 'visibilitychange').subscribe(() => device.setActive(!document.hidden));
+
+  return {
+    platform: {
+      ...device,
+      biometrics,
+      keychain: createStoredKeychain(),
+      systemUi: createPreviewSystemUi(device.systemUi),
+      fileStorage: createRemoteFileStorage(bridge, deviceId),
+      sqlite: createRemoteSqliteDriver(bridge),
+      browser: createRemoteBrowser(bridge),
+      views: { BrowserView: createBrowserView(bridge) },
+    },
+    server: bridge.server,
+    biometrics,
+    display: createPreviewDisplay(),
+    systemUiCalls: device.systemUi.calls,
+    isOnline$,
+    isSampleDataRequested$: createStoredValue('isSampleDataRequested', false),
+    setActive: device.setActive,
+    advanceTime(durationMs) {
+      clockOffsetMs$.next(clockOffsetMs$.value + durationMs);
+      device.advanceTime(durationMs);
+    },
+    async eraseDevice() {
+      await bridge.server.eraseDevice();
+      localStorage.clear();
+    },
+  };
+}

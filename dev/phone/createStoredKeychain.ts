@@ -1,0 +1,9 @@
+import type { Keychain } from '../../src/core/device/DevicePlatform';
+
+export function createStoredKeychain(): Keychain {
+  return {
+    getSecret: async (alias) => localStorage.getItem(`keychain:${alias}`),
+    setSecret: async (alias, secret) => localStorage.setItem(`keychain:${alias}`, secret),
+    deleteSecret: async (alias) => localStorage.removeItem(`keychain:${alias}`),
+  };
+}
