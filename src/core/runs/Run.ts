@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { approvalSchema } from '../approvals/Approval';
 import { consentRequestSchema, manualControlRequestSchema } from '../approvals/Authorization';
+import { draftSchema } from '../chats/Chat';
 import { modelFailureSchema } from '../models/ModelFailure';
 
 export const questionSchema = z.object({ text: z.string(), choices: z.array(z.string()) });
@@ -60,6 +61,10 @@ export const runSchema = z.object({
   state: runStateSchema,
   prompt: runPromptSchema.nullable(),
   approvals: z.array(approvalSchema),
+  /** What the user asked for while a step was under way. It applies at the next step boundary. */
+  pendingInterruption: z.enum(['pause', 'manual_control']).nullable(),
+  /** Messages sent during the run. They join the history before the next model request. */
+  pendingInstructions: z.array(draftSchema),
   isForeground: z.boolean(),
   /** The page that the run has open or last had open. `sessionId` is null once it is closed. */
   page: z.object({ sessionId: z.string().nullable(), url: z.string() }).nullable(),

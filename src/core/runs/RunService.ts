@@ -51,6 +51,7 @@ export interface RunService {
   resumeRun(runId: string): Promise<void>;
   /** Resolves when the run has ended. */
   stopRun(runId: string): Promise<void>;
+  stopAllRuns(): Promise<void>;
   setForeground(runId: string, isForeground: boolean): Promise<void>;
   /** Takes effect at the next step boundary. */
   startManualControl(runId: string): Promise<void>;

@@ -12,6 +12,8 @@ export interface ToolResult {
   /** What the model receives. */
   text: string;
   isError?: boolean;
+  /** True when the call succeeded and changed nothing, such as a click that the page ignored. */
+  hasNoEffect?: boolean;
   /** The result in the user's words, for the step log. */
   summary?: string;
   image?: Media;
@@ -20,7 +22,7 @@ export interface ToolResult {
   hasPrivateData?: boolean;
   /**
    * What happened to an approved action. When absent, the approval is `executed`, or
-   * `outcome_unknown` if `isError` is set.
+   * `outcome_unknown` if `isError` is set. An unknown outcome ends the run.
    */
   approvalOutcome?:
     | { kind: 'executed'; confirmation?: Confirmation }

@@ -1,0 +1,4 @@
+import { startApp } from './src/app/startApp';
+import { createDevicePlatform } from './src/platform/createDevicePlatform';
+
+startApp(createDevicePlatform());

@@ -1,0 +1,50 @@
+import { createAuditLog } from '../core/audit/createAuditLog';
+import { BROWSER_INSTRUCTIONS } from '../core/browser/browserInstructions';
+import { createBrowserTools } from '../core/browser/createBrowserTools';
+import { createChatService } from '../core/chats/createChatService';
+import { openDatabase } from '../core/database/openDatabase';
+import type { ModelBackend } from '../core/models/ModelBackend';
+import { createModelServices } from '../core/providers/createModelServices';
+import { createRunService } from '../core/runs/createRunService';
+import type { Platform } from '../core/services/Platform';
+import type { Services } from '../core/services/Services';
+import { createSettingsService } from '../core/settings/createSettingsService';
+
+/** The composition root. It imports no React Native module, so that Node can run it. */
+export async function createServices(
+  platform: Platform,
+  { modelBackend }: { modelBackend?: ModelBackend } = {},
+): Promise<Services> {
+  const { clock, cryptography, fileStorage, biometrics } = platform;
+  const database = await openDatabase(platform);
+  const settings = createSettingsService({ database });
+  const auditLog = createAuditLog({ database, clock, cryptography });
+  const base = { platform, database, settings, auditLog };
+  const { providers, models } = createModelServices({ ...base, modelBackend });
+  const chats = createChatService({ database, fileStorage, clock, cryptography });
+  const runs = await createRunService({
+    database,
+    chats,
+    models,
+    auditLog,
+    clock,
+    cryptography,
+    biometrics,
+    toolSources: [createBrowserTools(base)],
+    toolInstructions: BROWSER_INSTRUCTIONS,
+  });
+
+  return {
+    device: platform,
+    settings,
+    auditLog,
+    providers,
+    models,
+    chats,
+    runs,
+    async closeServices() {
+      await runs.stopAllRuns();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isRunActive, type Run } from '../../core/runs/Run';
+import { Banner } from '../../ui/Banner';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import type { ScreenProps } from '../navigation/routes';
+import { useObservable } from '../services/useObservable';
+import { usePlatformViews } from '../services/usePlatformViews';
+import { useServices } from '../services/useServices';
+import { describeManualControl, describeRunStatus, getRunHost } from './describeRun';
+import { RunControls } from './RunControls';
+import { RunPromptCard } from './RunPromptCard';
+import { StepTimeline } from './StepTimeline';
+
+/** The live page: watched while the agent works, and operated by the user in manual control. */
+export function RunViewerScreen({ route, navigation }: ScreenProps<'RunViewer'>): ReactElement {
+  const { runs } = useServices();
+  const { runId } = route.params;
+  const run = useObservable(() => runs.observeRun(runId), [runs, runId]);
+  const isEnded = run !== undefined && (run === null || !isRunActive(run));
+
+  useEffect(() => {
+    void runs.setForeground(runId, true);
+  }, [runs, runId]);
+
+  // The result is in the chat. A sheet above this screen closes first and returns the focus.
+  useEffect(() => {
+    if (!isEnded) return;
+    if (navigation.isFocused()) return navigation.goBack();
+    return navigation.addListener('focus', () => navigation.goBack());
+  }, [isEnded, navigation]);
+
+  const manualControl = run?.prompt?.kind === 'manual_control' ? run.prompt.manualControl : null;
+  const header = (
+    <Header
+      leading={<IconButton icon={ChevronDown} label="Close" onPress={navigation.goBack} />}
+      center={run ? <PageTitle run={run} /> : null}
+    />
+  );
+  return (
+    <Screen
+      layout="fixed"
+      header={header}
+      footer={run ? <RunControls run={run} /> : null}
+      contentStyle={styles.content}
+    >
+      {manualControl && (
+        <Banner tone="warning" icon={ShieldCheck} {...describeManualControl(manualControl)} />
+      )}
+      {run && <LivePage run={run} isInteractive={manualControl !== null} />}
+      {run && !manualControl && <StepLog run={run} />}
+    </Screen>
+  );
+}
+
+function PageTitle({ run }: { run: Run }): ReactElement {
+  const isSecure = run.page?.url.startsWith('https:');
+  const status =
+    run.prompt?.kind === 'manual_control'
+      ? 'The assistant is paused'
+      : `${describeRunStatus(run).label} · step ${run.stepCount}`;
+  return (
+    <>
+      <View style={styles.host}>
+        {run.page && <Icon icon={isSecure ? Lock : LockOpen} color="textSecondary" size={14} />}
+        {/* The end of a host names its owner, so a long host loses its start. */}
+        <Text role="heading" weight="semibold" numberOfLines={1} ellipsizeMode="head">
+          {getRunHost(run) ?? 'Browser'}
+        </Text>
+      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {status}
+      </Text>
+    </>
+  );
+}
+
+function LivePage({ run, isInteractive }: { run: Run; isInteractive: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const { BrowserView } = usePlatformViews();
+  const sessionId = run.page?.sessionId;
+  return (
+    <View style={[styles.page, { borderColor: colors.border, backgroundColor: colors.surface }]}>
+      {sessionId ? (
+        <BrowserView sessionId={sessionId} isInteractive={isInteractive} />
+      ) : (
+        <EmptyState
+          icon={Globe}
+          title={run.state === 'queued' ? 'Waiting for another job' : 'No page open'}
+          description="The page appears here as soon as it opens."
+        />
+      )}
+    </View>
+  );
+}
+
+function StepLog({ run }: { run: Run }): ReactElement {
+  const { runs } = useServices();
+  const steps = useObservable(() => runs.observeSteps(run.id), [runs, run.id]) ?? [];
+  const scrollView = useRef<ScrollView>(null);
+  return (
+    <View style={styles.log}>
+      <ScrollView
+        ref={scrollView}
+        tabIndex={0}
+        aria-label="Steps"
+        onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+        contentContainerStyle={styles.logContent}
+      >
+        {run.prompt ? (
+          <RunPromptCard run={run} />
+        ) : (
+          <Card style={styles.logContent}>
+            <StepTimeline steps={steps} isWaitingForUser={false} />
+          </Card>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  host: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  page: { flex: 2, borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
+  log: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  logContent: { flexGrow: 1 },
+});
