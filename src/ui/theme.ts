@@ -1,4 +1,4 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { Platform, useColorScheme, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#F6F5F1',
@@ -86,3 +86,5 @@ export const FONT_WEIGHTS = {
   semibold: '600',
   bold: '700',
 } as const;
+
+export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });

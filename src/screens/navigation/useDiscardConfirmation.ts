@@ -4,10 +4,10 @@ import { useServices } from '../services/useServices';
 import { useAppNavigation } from './useAppNavigation';
 
 /**
- * Asks before a form with unsaved changes is left. Returns `allowRemoval`, which the form calls
- * after a save and before it navigates.
+ * Asks before a form with unsaved changes is left. Returns `leaveForm`, which runs a
+ * navigation without asking, for use after a save.
  */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
+export function useDiscardConfirmation(hasUnsavedChanges: boolean): (navigate: () => void) => void {
   const navigation = useAppNavigation();
   const { systemUi } = useServices().device;
   const isRemovalAllowed = useRef(false);
@@ -28,7 +28,9 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
     });
   });
 
-  return () => {
+  return (navigate) => {
     isRemovalAllowed.current = true;
+    navigate();
+    isRemovalAllowed.current = false;
   };
 }

@@ -1,0 +1,17 @@
+import { chatScreens } from '../../screens/chats/chatScreens';
+import { modelScreens } from '../../screens/models/modelScreens';
+import type { ScreenDefinition } from '../../screens/navigation/routes';
+import { onboardingScreens } from '../../screens/onboarding/onboardingScreens';
+import { profileScreens } from '../../screens/profile/profileScreens';
+import { providerScreens } from '../../screens/providers/providerScreens';
+import { runScreens } from '../../screens/runs/runScreens';
+
+/** One entry per area. */
+export const stackScreens: readonly ScreenDefinition[] = [
+  ...chatScreens,
+  ...modelScreens,
+  ...onboardingScreens,
+  ...profileScreens,
+  ...providerScreens,
+  ...runScreens,
+];

@@ -1,0 +1,11 @@
+import type { ComponentType, ReactElement } from 'react';
+import type { ResultCard } from '../../../core/chats/Message';
+
+/** The area that owns a kind of record lists its card here. */
+const CARD_COMPONENTS: Partial<Record<ResultCard['kind'], ComponentType<{ recordId: string }>>> =
+  {};
+
+export function ToolResultCard({ card }: { card: ResultCard }): ReactElement | null {
+  const CardComponent = CARD_COMPONENTS[card.kind];
+  return CardComponent ? <CardComponent recordId={card.recordId} /> : null;
+}

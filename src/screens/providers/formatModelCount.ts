@@ -1,0 +1,3 @@
+export function formatModelCount(modelCount: number): string {
+  return modelCount === 1 ? '1 model' : `${modelCount} models`;
+}

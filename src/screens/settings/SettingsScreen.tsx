@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { LargeHeader } from '../../ui/LargeHeader';
+import { ListGroup } from '../../ui/ListGroup';
+import { Screen } from '../../ui/Screen';
+import { DefaultModelRow } from '../models/DefaultModelRow';
+import { UserProfileRow } from '../profile/UserProfileRow';
+import { ProvidersRow } from '../providers/ProvidersRow';
+
+/** Each row belongs to its area and reads its own data. */
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen header={<LargeHeader title="Settings" />}>
+      <ListGroup>
+        <UserProfileRow />
+      </ListGroup>
+      <ListGroup footer="No account, no analytics, no ads. Your chats are stored on this phone.">
+        <ProvidersRow />
+        <DefaultModelRow />
+      </ListGroup>
+    </Screen>
+  );
+}
