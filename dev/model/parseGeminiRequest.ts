@@ -51,5 +51,7 @@ function convertPart(part: z.infer<typeof partSchema>): MessagePart[] {
     const text = String(response.content ?? response.error ?? '');
     return [{ kind: 'tool_result', callId: name, toolName: name, text, isError: false }];
   }
-  return part.text === undefined ? [] : [{ kind: 'text', text: part.text }];
+  if (part.text === undefined) return [];
+  // The app writes its own notes to the model in square brackets.
+  return [{ kind: /^\[.*\]$/s.test(part.text) ? 'context' : 'text', text: part.text }];
 }

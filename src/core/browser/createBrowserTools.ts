@@ -1,0 +1,47 @@
+import type { AuditLog } from '../audit/AuditLog';
+import { userProfileSetting } from '../profile/UserProfile';
+import type { Platform } from '../services/Platform';
+import type { SettingsService } from '../settings/SettingsService';
+import type { ToolContext, ToolSource } from '../tools/Tool';
+import type { Database } from '../database/Database';
+import { createPageOpener } from './createPageOpener';
+import { createProfileIdResolver } from './createProfileIdResolver';
+import { listSetFields } from './policy/profilePlaceholders';
+import { createActOnPageTool } from './tools/createActOnPageTool';
+import { createOpenPageTool } from './tools/createOpenPageTool';
+import { createReadPageTool } from './tools/createReadPageTool';
+import { createRunBrowser } from './tools/createRunBrowser';
+import { createSearchWebTool } from './tools/createSearchWebTool';
+import type { RunBrowser } from './tools/RunBrowser';
+
+export interface BrowserToolDependencies {
+  platform: Platform;
+  settings: SettingsService;
+  auditLog: AuditLog;
+  database: Database;
+}
+
+export function createBrowserTools(dependencies: BrowserToolDependencies): ToolSource {
+  const { platform, settings, auditLog } = dependencies;
+  const getProfileId = createProfileIdResolver(platform.cryptography);
+  const pageOpener = createPageOpener({ platform, auditLog, getProfileId });
+  const runBrowsers = new WeakMap<ToolContext, RunBrowser>();
+
+  function getRunBrowser(context: ToolContext): RunBrowser {
+    const runBrowser =
+      runBrowsers.get(context) ??
+      createRunBrowser({ platform, settings, auditLog, pageOpener }, context);
+    runBrowsers.set(context, runBrowser);
+    return runBrowser;
+  }
+
+  return async () => [
+    createSearchWebTool(getRunBrowser),
+    createOpenPageTool(getRunBrowser),
+    createActOnPageTool(
+      getRunBrowser,
+      listSetFields(await settings.getSetting(userProfileSetting)),
+    ),
+    createReadPageTool(getRunBrowser),
+  ];
+}

@@ -1,0 +1,107 @@
+import type { Clock } from '../../device/Clock';
+import type { BrowserEvent } from '../Browser';
+import type { PageMessage } from '../pageProtocol';
+import type { CommandChannel } from './createCommandChannel';
+import { PageError } from './PageError';
+
+/** What the engine's events say about a session's documents and navigation. */
+export interface PageState {
+  url: string;
+  mainDocumentId: string | null;
+  /** The origins of the live documents, by document id, as the engine reported them. */
+  readonly origins: Map<string, string>;
+  isNavigating: boolean;
+  /** A failed load that has not been reported yet. */
+  loadError: PageError | null;
+  closeError: PageError | null;
+}
+
+export interface PageStateStore {
+  readonly state: PageState;
+  handleEvent(event: BrowserEvent): void;
+  markClosed(reason: string): void;
+  /** Returns false when `isSatisfied` stayed false for `timeoutMs`. */
+  waitUntil(isSatisfied: () => boolean, timeoutMs: number): Promise<boolean>;
+}
+
+export function createPageState(clock: Clock, channel: CommandChannel): PageStateStore {
+  const state: PageState = {
+    url: '',
+    mainDocumentId: null,
+    origins: new Map(),
+    isNavigating: false,
+    loadError: null,
+    closeError: null,
+  };
+  const listeners = new Set<() => void>();
+
+  function markClosed(reason: string): void {
+    state.closeError ??= new PageError('closed', reason);
+    state.isNavigating = false;
+    channel.rejectCommands(state.closeError);
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    state,
+    markClosed,
+    handleEvent(event) {
+      if (event.kind === 'process_terminated') return markClosed('The web process terminated');
+      if (event.kind === 'message') applyMessage(state, event, channel);
+      else applyNavigationEvent(state, event);
+      listeners.forEach((listener) => listener());
+    },
+    waitUntil: (isSatisfied, timeoutMs) =>
+      new Promise((resolve) => {
+        const cancelTimeout = clock.setTimer(() => finishWait(false), timeoutMs);
+        function finishWait(result: boolean): void {
+          cancelTimeout();
+          listeners.delete(checkCondition);
+          resolve(result);
+        }
+        function checkCondition(): void {
+          if (isSatisfied()) finishWait(true);
+        }
+        listeners.add(checkCondition);
+        checkCondition();
+      }),
+  };
+}
+
+function applyMessage(
+  state: PageState,
+  { documentId, origin, isMainFrame, payload }: Extract<BrowserEvent, { kind: 'message' }>,
+  channel: CommandChannel,
+): void {
+  // Only the app's own script can reach the isolated world's channel.
+  const message = JSON.parse(payload) as PageMessage;
+  if ('commandId' in message) return channel.receiveReply(documentId, message);
+
+  const unloadError = new PageError('unloaded', 'The document unloaded before it replied');
+  if (message.kind === 'unloaded') {
+    state.origins.delete(documentId);
+    if (documentId === state.mainDocumentId) state.isNavigating = true;
+    return channel.rejectCommands(unloadError, documentId);
+  }
+  state.origins.set(documentId, origin);
+  // The blank document of a new session and an engine's error page are not pages.
+  if (!isMainFrame || !origin.startsWith('http')) return;
+  channel.rejectCommands(unloadError);
+  state.mainDocumentId = documentId;
+  state.isNavigating = false;
+  state.loadError = null;
+}
+
+function applyNavigationEvent(state: PageState, event: BrowserEvent): void {
+  if (event.kind === 'download' || event.kind === 'external_scheme') state.isNavigating = false;
+  if (event.kind === 'navigation_blocked' && event.isMainFrame) state.isNavigating = false;
+  if (event.kind === 'popup') state.isNavigating = true;
+  if (event.kind !== 'navigation' || !event.url.startsWith('http')) return;
+
+  if (event.phase === 'started') state.isNavigating = true;
+  if (event.phase === 'committed') state.url = event.url;
+  if (event.phase === 'failed') {
+    state.isNavigating = false;
+    state.loadError = new PageError('load_failed', `Loading failed: ${event.errorMessage}`);
+  }
+}

@@ -1,0 +1,98 @@
+import type { PolicyCommands } from './policy/policyProtocol';
+
+/** The part of the page that holds an item. It decides the item's share of the token limit. */
+export type PageRegion = 'dialog' | 'alert' | 'form' | 'main' | 'other' | 'navigation';
+
+export interface TextItem {
+  kind: 'text';
+  region: PageRegion;
+  text: string;
+  /** 1 to 6 for a heading. */
+  headingLevel?: number;
+}
+
+export interface ControlItem {
+  kind: 'control';
+  region: PageRegion;
+  /** Unique within its document. */
+  elementId: number;
+  role: string;
+  name: string;
+  /** Absent for a secret field. */
+  value?: string;
+  options?: string[];
+  linkUrl?: string;
+  states: string[];
+  isField: boolean;
+}
+
+/** The position of a visible child frame, whose content is read with its own command. */
+export interface FrameItem {
+  kind: 'frame';
+  region: PageRegion;
+  documentId: string;
+}
+
+export type PageItem = TextItem | ControlItem | FrameItem;
+
+export interface DocumentContent {
+  url: string;
+  title: string;
+  items: PageItem[];
+}
+
+export type PageAction =
+  | { kind: 'click' | 'enter'; elementId: number }
+  | { kind: 'type' | 'select'; elementId: number; value: string }
+  | { kind: 'scroll'; elementId?: number; direction: 'up' | 'down' };
+
+export type RefusalReason =
+  | 'stale'
+  | 'covered'
+  | 'disabled'
+  | 'not_editable'
+  | 'no_such_option'
+  | 'secret'
+  | 'changed'
+  | 'invalid_form';
+
+export interface ActionRefusal {
+  kind: 'refused';
+  reason: RefusalReason;
+  /** The text of the covering element, the available options, or the invalid fields. */
+  detail?: string;
+}
+
+/** `actualValue` is what the field holds after typing or selecting. */
+export type ActionOutcome = { kind: 'performed'; actualValue?: string } | ActionRefusal;
+
+/** Every command of the page script. Commands are data; no code is sent to a page. */
+export interface PageCommands extends PolicyCommands {
+  readDocument: { input: null; output: DocumentContent };
+  performAction: { input: PageAction; output: ActionOutcome };
+  /** Returns false when the page was still busy after `timeoutMs`. */
+  waitForPageIdle: { input: { timeoutMs: number }; output: boolean };
+  /** Returns false when the DOM did not change within `timeoutMs`. */
+  waitForChange: { input: { timeoutMs: number }; output: boolean };
+}
+
+export type CommandName = keyof PageCommands;
+export type CommandInput<Name extends CommandName> = PageCommands[Name]['input'];
+export type CommandOutput<Name extends CommandName> = PageCommands[Name]['output'];
+
+export type CommandHandlers<Names extends CommandName = CommandName> = {
+  [Name in Names]: (
+    input: CommandInput<Name>,
+  ) => CommandOutput<Name> | Promise<CommandOutput<Name>>;
+};
+
+export interface CommandMessage<Name extends CommandName = CommandName> {
+  commandId: number;
+  name: Name;
+  input: CommandInput<Name>;
+}
+
+export type PageMessage =
+  | { kind: 'ready' | 'unloaded' }
+  | { kind: 'result'; commandId: number; output: unknown }
+  | { kind: 'error'; commandId: number; errorMessage: string };

@@ -1,0 +1,95 @@
+import type { ApprovalRequest } from '../../approvals/Approval';
+import type { ManualControlRequest } from '../../approvals/Authorization';
+import {
+  ADD_TO_CART_LABEL,
+  BROWSING_LABEL,
+  CHOICE_LABEL,
+  FLOW_OPENER_LABEL,
+  LATER_STEP_LABEL,
+  PERSONAL_FIELD,
+  REJECT_COOKIES_LABEL,
+  SEARCH_KEYWORDS,
+  SUBMIT_KEYWORDS,
+} from './keywords';
+import type { FieldFacts, FormFacts, TargetFacts } from './policyProtocol';
+
+export interface ActionFacts {
+  kind: 'click' | 'enter' | 'type' | 'select';
+  target: TargetFacts;
+  /** True once the agent has chosen or typed anything on this site. */
+  hasEnteredData: boolean;
+  /** The model's own label. It can add a prompt and never removes one. */
+  isMarkedFinal: boolean;
+}
+
+export type ActionClassification =
+  | { decision: 'allow' }
+  | { decision: 'require_approval'; kind: ApprovalRequest['kind'] }
+  | { decision: 'require_manual_control'; reason: ManualControlRequest['reason'] };
+
+const ALLOW = { decision: 'allow' } as const;
+const CHOICE_ROLES = ['tab', 'option', 'combobox', 'radio', 'checkbox', 'treeitem', 'slider'];
+const SEARCH_FIELD_NAME = /^(q|s|query|keywords?)\b/i;
+
+/** An action needs the user unless it is known to be harmless. */
+export function classifyAction(action: ActionFacts): ActionClassification {
+  const { kind, target } = action;
+  if (target.isCaptcha) return { decision: 'require_manual_control', reason: 'captcha' };
+  if (target.secretKind) return { decision: 'require_manual_control', reason: target.secretKind };
+  if (kind === 'type' || kind === 'select') return ALLOW;
+
+  const commitKind = findCommitKind(target);
+  const approval = { decision: 'require_approval', kind: commitKind ?? 'submit' } as const;
+  if (action.isMarkedFinal) return approval;
+  if (kind === 'click' && target.isField) return ALLOW;
+  if (commitKind) return isFlowOpener(action) ? ALLOW : approval;
+  return isAllowlisted(action) ? ALLOW : approval;
+}
+
+function findCommitKind({ label, accessibleName }: TargetFacts): ApprovalRequest['kind'] | null {
+  const text = `${label} ${accessibleName}`;
+  return SUBMIT_KEYWORDS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}
+
+function isFlowOpener({ target, hasEnteredData }: ActionFacts): boolean {
+  return target.linkUrl !== null && !hasEnteredData && FLOW_OPENER_LABEL.test(target.label);
+}
+
+function isAllowlisted({ kind, target }: ActionFacts): boolean {
+  const { label, form } = target;
+  const hasLabel = (pattern: RegExp): boolean =>
+    pattern.test(label) || pattern.test(target.accessibleName);
+
+  if (target.linkUrl !== null) return true;
+  if (LATER_STEP_LABEL.test(label) || ADD_TO_CART_LABEL.test(label)) return true;
+  if (target.isInCookieNotice && hasLabel(REJECT_COOKIES_LABEL)) return true;
+  if (target.isSubmit && form) return isQueryForm(form, label);
+  if (kind === 'enter') return target.role === 'searchbox' || hasLabel(SEARCH_KEYWORDS);
+  return (
+    target.isPicker ||
+    CHOICE_ROLES.includes(target.role) ||
+    [BROWSING_LABEL, CHOICE_LABEL, SEARCH_KEYWORDS].some(hasLabel)
+  );
+}
+
+/** A search, filter or availability form: evidence of that purpose and no personal field. */
+function isQueryForm(form: FormFacts, submitLabel: string): boolean {
+  if (form.fields.some(isPersonalField)) return false;
+  if (form.method !== 'POST' && CHOICE_LABEL.test(submitLabel)) return true;
+  const visibleFields = form.fields.filter(({ type }) => type !== 'hidden');
+  const evidence = [
+    submitLabel,
+    form.identifiers,
+    new URL(form.actionUrl).pathname,
+    ...visibleFields.flatMap(({ type, label, identifiers }) => [type, label, identifiers]),
+  ];
+  return (
+    evidence.some((text) => SEARCH_KEYWORDS.test(text)) ||
+    visibleFields.some(({ identifiers }) => SEARCH_FIELD_NAME.test(identifiers))
+  );
+}
+
+function isPersonalField({ type, label, identifiers, secretKind }: FieldFacts): boolean {
+  if (secretKind || ['email', 'tel', 'textarea', 'file'].includes(type)) return true;
+  return PERSONAL_FIELD.test(label) || PERSONAL_FIELD.test(identifiers);
+}

@@ -1,0 +1,69 @@
+import type { ActionOutcome, ActionRefusal } from '../pageProtocol';
+
+export type SecretKind = 'sign_in' | 'payment_details' | 'one_time_code';
+
+export interface FieldFacts {
+  label: string;
+  /** The `name`, `id` and `autocomplete` attributes. */
+  identifiers: string;
+  /** The input type, `select` or `textarea`. */
+  type: string;
+  /** Empty for a secret field and an unchecked box. */
+  value: string;
+  secretKind: SecretKind | null;
+}
+
+export interface FormFacts {
+  method: 'GET' | 'POST' | 'DIALOG';
+  actionUrl: string;
+  /** The form's `role`, `id`, `name`, `class` and `aria-label` attributes. */
+  identifiers: string;
+  fields: FieldFacts[];
+}
+
+/** What the page script read about the target of an action. */
+export interface TargetFacts {
+  role: string;
+  /** The text that a person sees on the control, or its accessible name when it has none. */
+  label: string;
+  accessibleName: string;
+  isField: boolean;
+  /** Set for a link that leads to another http or https page. */
+  linkUrl: string | null;
+  /** True for a control that opens or toggles something, or lies in a calendar or tab list. */
+  isPicker: boolean;
+  isInCookieNotice: boolean;
+  isCaptcha: boolean;
+  secretKind: SecretKind | null;
+  /** True when the action submits `form`. */
+  isSubmit: boolean;
+  form: FormFacts | null;
+  /** The amount nearest to the target, with its currency, as the page writes it. */
+  amountText: string | null;
+  /** The nearest heading, which usually names what the action is about. */
+  headingText: string | null;
+  /** Label and value pairs that the page shows with the target, such as an order summary. */
+  summaryRows: { label: string; value: string }[];
+}
+
+export interface TargetInspection {
+  kind: 'inspected';
+  facts: TargetFacts;
+  /** Changes when the origin, the element's label, a form value, the summary or the amount does. */
+  binding: string;
+}
+
+export interface PolicyCommands {
+  inspectTarget: {
+    input: { elementId: number; isEnterKey: boolean };
+    output: TargetInspection | ActionRefusal;
+  };
+  /** Compares `binding` and acts in one task, so that no page script can run in between. */
+  performBoundAction: {
+    input: { kind: 'click' | 'enter'; elementId: number; binding: string };
+    output: ActionOutcome;
+  };
+  /** Hides secret values and marks the element. Returns its centre as a fraction of the viewport. */
+  prepareScreenshot: { input: { elementId: number | null }; output: number | null };
+  restoreAfterScreenshot: { input: null; output: null };
+}

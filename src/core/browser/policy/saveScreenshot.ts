@@ -1,0 +1,35 @@
+import { toUint8Array } from 'js-base64';
+import type { ApprovalRequest } from '../../approvals/Approval';
+import type { RunBrowser } from '../tools/RunBrowser';
+import type { ReferencedControl } from '../snapshot/createReferenceTable';
+
+/** Stores the viewport with secret fields hidden and `target` marked. Empty when none was taken. */
+export async function saveScreenshot(
+  runBrowser: RunBrowser,
+  target?: ReferencedControl,
+): Promise<Pick<ApprovalRequest, 'screenshotPath' | 'targetCenterY'>> {
+  const { platform, context } = runBrowser;
+  const driver = runBrowser.getDriver();
+  const page = await driver.readPage();
+  const documentIds = new Set([page.documentId, ...page.items.map((item) => item.documentId)]);
+  const liveDocumentIds = [...documentIds].filter((documentId) => driver.getOrigin(documentId));
+  try {
+    const [centerY] = await Promise.all(
+      liveDocumentIds.map((documentId) => {
+        const elementId = target?.documentId === documentId ? target.elementId : null;
+        return driver.sendCommand('prepareScreenshot', { elementId }, { documentId });
+      }),
+    );
+    const base64 = await driver.session.captureScreenshot();
+    if (base64 === null) return {};
+    const screenshotPath = `screenshots/${context.runId}/${platform.cryptography.createUuid()}.jpg`;
+    await platform.fileStorage.writeBytes(screenshotPath, toUint8Array(base64));
+    return { screenshotPath, ...(typeof centerY === 'number' && { targetCenterY: centerY }) };
+  } finally {
+    await Promise.allSettled(
+      liveDocumentIds.map((documentId) =>
+        driver.sendCommand('restoreAfterScreenshot', null, { documentId }),
+      ),
+    );
+  }
+}

@@ -1,0 +1,60 @@
+import type { ToolResult } from '../../tools/Tool';
+import { PageError } from '../driver/PageError';
+import type { ActionRefusal, RefusalReason } from '../pageProtocol';
+
+/** `text` is a short status without page content; the tool appends the snapshot once. */
+export interface ActionResult extends ToolResult {
+  /** Page text that explains `text`. It reaches the model as untrusted. */
+  pageDetail?: string;
+  /** True when the page changed so much that the call's remaining actions are dropped. */
+  isLast?: boolean;
+  /** True when the page script did not touch the page. */
+  isRefused?: boolean;
+}
+
+const REFUSALS: Record<RefusalReason, { text: string; summary: string }> = {
+  stale: { text: 'the element is gone or hidden', summary: 'It’s no longer on the page' },
+  covered: {
+    text: 'something covers the element; close that first',
+    summary: 'Something covers it',
+  },
+  disabled: { text: 'the element is disabled', summary: 'It isn’t available' },
+  not_editable: { text: 'the element takes no text; click it', summary: 'It doesn’t take text' },
+  no_such_option: { text: 'no single option matches', summary: 'That isn’t one of the choices' },
+  secret: { text: 'only the user may fill this field', summary: 'Only you can fill this in' },
+  changed: {
+    text: 'the form or amount changed before the click, and nothing was sent',
+    summary: 'The page changed, so nothing was sent',
+  },
+  invalid_form: {
+    text: 'the form has empty or invalid fields',
+    summary: 'The form isn’t complete',
+  },
+};
+
+export function createRefusalResult({ reason, detail }: Omit<ActionRefusal, 'kind'>): ActionResult {
+  const { text, summary } = REFUSALS[reason];
+  return {
+    text: `Not done: ${text}.`,
+    summary,
+    pageDetail: detail,
+    isError: true,
+    isRefused: true,
+  };
+}
+
+/** Turns a `PageError` into a result that the model and the step log can show. */
+export async function catchPageError<Result extends ToolResult>(
+  execute: () => Promise<Result>,
+): Promise<Result | ToolResult> {
+  try {
+    return await execute();
+  } catch (error) {
+    if (!(error instanceof PageError)) throw error;
+    return {
+      text: `${error.userMessage}. ${error.message}.`,
+      summary: error.userMessage,
+      isError: true,
+    };
+  }
+}

@@ -1,0 +1,37 @@
+import type { UserProfile } from '../../profile/UserProfile';
+import type { Platform } from '../../services/Platform';
+import type { SettingsService } from '../../settings/SettingsService';
+import type { ToolContext } from '../../tools/Tool';
+import type { PageContent, PageDriver } from '../driver/PageDriver';
+import type { SnapshotWriter } from '../snapshot/createSnapshotWriter';
+
+export interface RunBrowserState {
+  driver: PageDriver | null;
+  /** The latest reading of the page. */
+  content: PageContent | null;
+  /** Dialogs, blocked navigations and downloads that the model has not been told about. */
+  notices: string[];
+  hasEnteredData: boolean;
+  hasBlockedNavigation: boolean;
+  /** True from an approved click until the page is idle. */
+  isActionApproved: boolean;
+  isUserInControl: boolean;
+}
+
+/** The browser of one run, which its tools share. */
+export interface RunBrowser {
+  readonly platform: Platform;
+  readonly settings: SettingsService;
+  readonly context: ToolContext;
+  readonly snapshots: SnapshotWriter;
+  readonly state: RunBrowserState;
+  /** Throws when no page is open. */
+  getDriver(): PageDriver;
+  /** Loads `url` in its site's profile, replacing the session when that differs. */
+  openUrl(url: string): Promise<void>;
+  readPage(): Promise<PageContent>;
+  getProfile(): Promise<UserProfile>;
+  recordProfileUse(origin: string): Promise<void>;
+  /** Adds pending notices, masks profile values and delimits the result as untrusted. */
+  formatForModel(pageText: string): Promise<string>;
+}

@@ -1,0 +1,31 @@
+import type { PageContent } from '../driver/PageDriver';
+import type { ActionRefusal } from '../pageProtocol';
+import { isSamePage } from '../snapshot/createSnapshotWriter';
+import { createRefusalResult, type ActionResult } from './ActionResult';
+import { quotePageTitle } from './describeStep';
+import type { RunBrowser } from './RunBrowser';
+
+/** Compares the page before and after `performAction`, which includes its wait for idle. */
+export async function observeEffects(
+  runBrowser: RunBrowser,
+  performAction: () => Promise<ActionRefusal | undefined>,
+): Promise<ActionResult> {
+  const before = runBrowser.state.content ?? (await runBrowser.readPage());
+  const refusal = await performAction();
+  if (refusal) return createRefusalResult(refusal);
+
+  const after = await runBrowser.readPage();
+  if (!isSamePage(before, after)) {
+    return { text: 'Done.', summary: `${quotePageTitle(after.title)} opened`, isLast: true };
+  }
+  if (!hasDialog(before) && hasDialog(after)) {
+    return { text: 'Done.', summary: 'A panel opened', isLast: true };
+  }
+  return JSON.stringify(before.items) === JSON.stringify(after.items)
+    ? { text: 'Done, with no visible effect.', summary: 'Nothing changed' }
+    : { text: 'Done.', summary: 'The page updated' };
+}
+
+function hasDialog({ items }: PageContent): boolean {
+  return items.some(({ region }) => region === 'dialog');
+}

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import type { StepDescription } from '../../runs/RunStep';
+import type { ToolAction } from '../../tools/Tool';
+import { PageError } from '../driver/PageError';
+import { planManualControl, planTargetAction } from '../policy/planTargetAction';
+import type { ActionResult } from './ActionResult';
+import { describeStep } from './describeStep';
+import { observeEffects } from './observeEffects';
+import type { RunBrowser } from './RunBrowser';
+
+const WAIT_TIMEOUT_MS = 5000;
+const TARGET_ACTIONS = ['click', 'type', 'select', 'enter'] as const;
+
+export const actionInputSchema = z
+  .object({
+    action: z.enum([...TARGET_ACTIONS, 'scroll', 'wait', 'back', 'hand_over']),
+    ref: z.number().int().optional(),
+    value: z.string().optional(),
+    final: z.boolean().optional(),
+  })
+  .refine(
+    ({ action, ref }) => ref !== undefined || !TARGET_ACTIONS.some((each) => each === action),
+    {
+      error: 'ref is required for click, type, select and enter',
+    },
+  )
+  .refine(({ action, value }) => value !== undefined || !['type', 'select'].includes(action), {
+    error: 'value is required for type and select',
+  });
+
+export type ActionInput = z.infer<typeof actionInputSchema>;
+
+type Plan = ToolAction<ActionResult>;
+
+/** Returns the step for one action, or null when its `ref` is unknown. It changes nothing. */
+export async function planAction(runBrowser: RunBrowser, input: ActionInput): Promise<Plan | null> {
+  const { action, ref, value = '' } = input;
+  const driver = runBrowser.getDriver();
+  const control = ref === undefined ? undefined : runBrowser.snapshots.references.findControl(ref);
+  const planAllowed = (step: StepDescription, perform: () => Promise<unknown>): Plan => ({
+    step,
+    authorizations: [],
+    execute: () => observeEffects(runBrowser, async () => void (await perform())),
+  });
+
+  switch (action) {
+    case 'hand_over':
+      return planManualControl(runBrowser, 'user_request');
+    case 'back':
+      return planAllowed(describeStep('open', 'Went back', 'Going back'), driver.navigateBack);
+    case 'wait':
+      return planAllowed(describeStep('wait', 'Waited for the page', 'Waiting for the page'), () =>
+        waitForChange(runBrowser),
+      );
+    case 'scroll': {
+      const direction = value === 'up' ? 'up' : 'down';
+      const step = describeStep('scroll', `Scrolled ${direction}`, `Scrolling ${direction}`);
+      return planAllowed(step, async () => {
+        const scroll = { kind: action, elementId: control?.elementId, direction } as const;
+        await driver.sendCommand('performAction', scroll, { documentId: control?.documentId });
+        await driver.waitForPageIdle(control?.documentId);
+      });
+    }
+    default:
+      if (!control) return null;
+      return planTargetAction(runBrowser, {
+        kind: action,
+        control,
+        value,
+        isMarkedFinal: input.final ?? false,
+      });
+  }
+}
+
+async function waitForChange(runBrowser: RunBrowser): Promise<void> {
+  const driver = runBrowser.getDriver();
+  try {
+    await driver.sendCommand('waitForChange', { timeoutMs: WAIT_TIMEOUT_MS });
+  } catch (error) {
+    // A navigation is a change too.
+    if (!(error instanceof PageError && error.kind === 'unloaded')) throw error;
+  }
+  await driver.waitForPageIdle();
+}

@@ -1,0 +1,25 @@
+/** Dispatches the events of a tap. Many widgets open on `pointerdown` or `mousedown`. */
+export function clickElement(element: Element): void {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  const init: PointerEventInit = {
+    bubbles: true,
+    cancelable: true,
+    composed: true,
+    view: window,
+    detail: 1,
+    clientX: x + width / 2,
+    clientY: y + height / 2,
+    pointerType: 'mouse',
+    isPrimary: true,
+  };
+  // The engine loads a new window in the same session anyway, and may block an untrusted one.
+  if (element instanceof HTMLAnchorElement && element.target === '_blank') element.target = '_top';
+
+  element.dispatchEvent(new PointerEvent('pointerover', init));
+  element.dispatchEvent(new MouseEvent('mouseover', init));
+  element.dispatchEvent(new PointerEvent('pointerdown', { ...init, buttons: 1 }));
+  element.dispatchEvent(new MouseEvent('mousedown', { ...init, buttons: 1 }));
+  element.dispatchEvent(new PointerEvent('pointerup', init));
+  element.dispatchEvent(new MouseEvent('mouseup', init));
+  element.dispatchEvent(new MouseEvent('click', init));
+}

@@ -1,0 +1,75 @@
+import { ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
+
+/** Longer than the main world's attribution window, so that no caused work starts afterwards. */
+const QUIET_PERIOD_MS = 60;
+/** DOM changes that go on for this long after the last request or timer are an animation. */
+const MAX_MUTATION_WAIT_MS = 600;
+/** Asynchronous scripts delay the `load` event, but so do images and advertisements. */
+const MAX_LOAD_WAIT_MS = 1500;
+const POLL_INTERVAL_MS = 10;
+const OBSERVER_OPTIONS = { subtree: true, childList: true, characterData: true, attributes: true };
+
+let pendingCount = 0;
+let actionStartedAt = 0;
+let lastWorkAt = 0;
+let lastMutationAt = 0;
+let contentLoadedAt = Infinity;
+/** Nodes that changed while no action was being waited for: clocks, carousels, polling. */
+const selfUpdatingNodes = new WeakSet<Node>();
+let isAwaitingEffects = true;
+
+const observer = new MutationObserver((records) => {
+  for (const { target, attributeName } of records) {
+    if (attributeName === 'style') continue;
+    if (!isAwaitingEffects) selfUpdatingNodes.add(target);
+    else if (!selfUpdatingNodes.has(target)) lastMutationAt = performance.now();
+  }
+});
+
+export function observePageActivity(): void {
+  observer.observe(document, OBSERVER_OPTIONS);
+  addEventListener('DOMContentLoaded', () => (contentLoadedAt = lastWorkAt = performance.now()));
+  addEventListener(PENDING_COUNT_EVENT, (event) => {
+    pendingCount = Number((event as CustomEvent<unknown>).detail);
+    lastWorkAt = performance.now();
+  });
+}
+
+/** From here on, only work that follows this call delays `waitForPageIdle`. */
+export function markActionStarted(target: Element | null): void {
+  const root = target?.getRootNode();
+  if (root instanceof ShadowRoot) observer.observe(root, OBSERVER_OPTIONS);
+  isAwaitingEffects = true;
+  actionStartedAt = performance.now();
+  dispatchEvent(new Event(ACTION_STARTED_EVENT));
+}
+
+/** Uses timers only, because a hidden view fires no animation frames. */
+export async function waitForPageIdle({ timeoutMs }: { timeoutMs: number }): Promise<boolean> {
+  const isIdle = await waitUntil(isPageIdle, timeoutMs);
+  isAwaitingEffects = false;
+  return isIdle;
+}
+
+export async function waitForChange({ timeoutMs }: { timeoutMs: number }): Promise<boolean> {
+  const startedAt = performance.now();
+  isAwaitingEffects = true;
+  return waitUntil(() => lastMutationAt > startedAt, timeoutMs);
+}
+
+function isPageIdle(): boolean {
+  const now = performance.now();
+  const isLoaded = document.readyState === 'complete' || now - contentLoadedAt > MAX_LOAD_WAIT_MS;
+  const workQuietMs = now - Math.max(lastWorkAt, actionStartedAt);
+  if (!isLoaded || pendingCount > 0 || workQuietMs < QUIET_PERIOD_MS) return false;
+  return now - lastMutationAt >= QUIET_PERIOD_MS || workQuietMs >= MAX_MUTATION_WAIT_MS;
+}
+
+async function waitUntil(isSatisfied: () => boolean, timeoutMs: number): Promise<boolean> {
+  const deadline = performance.now() + timeoutMs;
+  while (!isSatisfied()) {
+    if (performance.now() >= deadline) return false;
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  return true;
+}

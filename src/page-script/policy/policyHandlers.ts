@@ -1,0 +1,42 @@
+import type { CommandHandlers } from '../../core/browser/pageProtocol';
+import type { PolicyCommands } from '../../core/browser/policy/policyProtocol';
+import { highlightElement } from '../actions/highlightElement';
+import { performAction } from '../actions/performAction';
+import { iterateElements } from '../dom/composedTree';
+import { findElement } from '../dom/elementRegistry';
+import { getSecretKind } from './getSecretKind';
+import { inspectTarget } from './inspectTarget';
+
+const HIDDEN = { opacity: 0 };
+
+let screenshotEffects: Animation[] = [];
+
+export const POLICY_HANDLERS: CommandHandlers<keyof PolicyCommands> = {
+  inspectTarget,
+
+  performBoundAction({ kind, elementId, binding }) {
+    const inspection = inspectTarget({ elementId, isEnterKey: kind === 'enter' });
+    if (inspection.kind === 'refused') return inspection;
+    if (inspection.binding !== binding) return { kind: 'refused', reason: 'changed' };
+    return performAction({ kind, elementId });
+  },
+
+  prepareScreenshot({ elementId }) {
+    for (const element of iterateElements(document)) {
+      if (!getSecretKind(element)) continue;
+      screenshotEffects.push(element.animate([HIDDEN, HIDDEN], { duration: Infinity }));
+    }
+    const target = elementId === null ? null : findElement(elementId);
+    if (!target) return null;
+    target.scrollIntoView({ block: 'center', behavior: 'instant' });
+    screenshotEffects.push(highlightElement(target, Infinity));
+    const { y, height } = target.getBoundingClientRect();
+    return innerHeight > 0 ? (y + height / 2) / innerHeight : null;
+  },
+
+  restoreAfterScreenshot() {
+    for (const effect of screenshotEffects) effect.cancel();
+    screenshotEffects = [];
+    return null;
+  },
+};

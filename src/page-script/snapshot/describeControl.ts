@@ -1,0 +1,52 @@
+import type { ControlItem, PageRegion } from '../../core/browser/pageProtocol';
+import { getFieldValue, isDisabled, isEditingHost, isFieldElement } from '../dom/controls';
+import { getElementId } from '../dom/elementRegistry';
+import { getControlName } from '../dom/getControlName';
+import { isToggleInput } from '../dom/visibility';
+import { getVisibleText, normalizeText } from '../dom/visibleText';
+import { getSecretKind } from '../policy/getSecretKind';
+
+const STATE_SELECTORS = {
+  checked: 'input:checked,[aria-checked=true]',
+  selected: '[aria-selected=true],[aria-pressed=true]',
+  expanded: '[aria-expanded=true],details[open]>summary',
+  required: ':required,[aria-required=true]',
+  invalid: '[aria-invalid=true]',
+  readonly: '[readonly]',
+};
+
+export function describeControl(element: Element, role: string, region: PageRegion): ControlItem {
+  const states = Object.entries(STATE_SELECTORS).flatMap(([state, selector]) =>
+    element.matches(selector) ? [state] : [],
+  );
+  if (isDisabled(element)) states.push('disabled');
+  const item: ControlItem = {
+    kind: 'control',
+    region,
+    elementId: getElementId(element),
+    role,
+    name: getControlName(element),
+    states,
+    isField: isFieldElement(element) || isEditingHost(element),
+  };
+  if (element instanceof HTMLAnchorElement) item.linkUrl = element.href;
+
+  if (getSecretKind(element)) {
+    states.push(getFieldValue(element) ? 'secret filled' : 'secret');
+  } else if (element instanceof HTMLSelectElement) {
+    item.value = getFieldValue(element);
+    item.options = listOptionLabels(element);
+  } else if (item.isField && !isToggleInput(element)) {
+    item.value = normalizeText(getFieldValue(element));
+  } else if (role === 'combobox' && getVisibleText(element) !== item.name) {
+    item.value = getVisibleText(element);
+  }
+  return item;
+}
+
+export function listOptionLabels(select: HTMLSelectElement): string[] {
+  return [...select.options]
+    .filter((option) => !option.disabled && !option.hidden)
+    .map(({ label }) => normalizeText(label))
+    .filter(Boolean);
+}
