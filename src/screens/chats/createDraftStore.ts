@@ -38,9 +38,17 @@ export function createDraftStore(
     cancelSave?.();
     const draft = draft$.value;
     if (isSameDraft(draft, storedDraft)) return;
-    pendingWriteCount += 1;
-    await chats.saveDraft(chat.id, draft).finally(() => (pendingWriteCount -= 1));
+    const previousDraft = storedDraft;
     storedDraft = draft;
+    pendingWriteCount += 1;
+    try {
+      await chats.saveDraft(chat.id, draft);
+    } catch (error) {
+      storedDraft = previousDraft;
+      throw error;
+    } finally {
+      pendingWriteCount -= 1;
+    }
   }
 
   function receiveStoredDraft(draft: Draft): void {
@@ -55,16 +63,16 @@ export function createDraftStore(
     const draft = draft$.value;
     cancelSave?.();
     draft$.next(EMPTY_DRAFT);
+    storedDraft = EMPTY_DRAFT;
     pendingWriteCount += 1;
     let isAccepted = false;
     try {
       isAccepted = 'runId' in (await runs.sendMessage(chat.id, draft));
     } finally {
       pendingWriteCount -= 1;
-      if (!isAccepted) editDraft(mergeDrafts(draft, draft$.value));
+      if (!isAccepted) draft$.next(mergeDrafts(draft, draft$.value));
     }
-    if (!isAccepted) return;
-    storedDraft = EMPTY_DRAFT;
+    if (!isAccepted) return flushDraft();
     // The run may already have failed and moved the message back into the stored draft.
     receiveStoredDraft((await chats.findChat(chat.id))?.draft ?? EMPTY_DRAFT);
   }

@@ -31,9 +31,17 @@ const TranscriptRow = memo(function TranscriptRow(item: TranscriptItem): ReactEl
         />
       );
     case 'run':
-      return <RunCard run={item.run} />;
+      return (
+        <View style={styles.card}>
+          <RunCard run={item.run} />
+        </View>
+      );
     case 'card':
-      return <ToolResultCard card={item.card} />;
+      return (
+        <View style={styles.card}>
+          <ToolResultCard card={item.card} />
+        </View>
+      );
     case 'actions':
       return <ReplyActions text={item.text} />;
     case 'waiting':
@@ -95,6 +103,7 @@ export function Transcript({ messages, runs, onStartReached }: TranscriptProps):
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  card: { paddingVertical: SPACING.xs },
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   latestButton: {
     position: 'absolute',
