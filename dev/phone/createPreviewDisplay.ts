@@ -1,10 +1,11 @@
-import { Dimensions } from 'react-native';
-import type { BehaviorSubject } from 'rxjs';
+import { Appearance, Dimensions } from 'react-native';
+import { fromEvent, merge, type BehaviorSubject } from 'rxjs';
 import { createStoredValue } from './createStoredValue';
 
+type ColorSchemeChoice = 'system' | 'light' | 'dark';
+
 export interface PreviewDisplay {
-  /** Applies in the phone frame. On the bare page, emulate the colour scheme instead. */
-  readonly colorScheme$: BehaviorSubject<'system' | 'light' | 'dark'>;
+  readonly colorScheme$: BehaviorSubject<ColorSchemeChoice>;
   /** Applies in the phone frame. On the bare page, set the viewport instead. */
   readonly width$: BehaviorSubject<number>;
   readonly fontScale$: BehaviorSubject<number>;
@@ -12,16 +13,34 @@ export interface PreviewDisplay {
 
 const HEIGHTS_BY_WIDTH: Record<number, number> = { 320: 640, 390: 844, 430: 932 };
 
+/** react-native-web has no `Appearance.setColorScheme`, so its two readers are replaced. */
+function overrideAppearance(choice$: BehaviorSubject<ColorSchemeChoice>): void {
+  const darkQuery = matchMedia('(prefers-color-scheme: dark)');
+  const change$ = merge(choice$, fromEvent(darkQuery, 'change'));
+
+  function getColorScheme(): 'light' | 'dark' {
+    if (choice$.value !== 'system') return choice$.value;
+    return darkQuery.matches ? 'dark' : 'light';
+  }
+
+  function addChangeListener(listener: (preferences: object) => void): { remove(): void } {
+    const subscription = change$.subscribe(() => listener({ colorScheme: getColorScheme() }));
+    return { remove: () => subscription.unsubscribe() };
+  }
+
+  Object.assign(Appearance, { getColorScheme, addChangeListener });
+  change$.subscribe(() =>
+    document.documentElement.style.setProperty('color-scheme', getColorScheme()),
+  );
+}
+
 export function createPreviewDisplay(): PreviewDisplay {
-  const colorScheme$ = createStoredValue<'system' | 'light' | 'dark'>('colorScheme', 'system');
+  const colorScheme$ = createStoredValue<ColorSchemeChoice>('colorScheme', 'system');
   const width$ = createStoredValue('width', 390);
   const fontScale$ = createStoredValue('fontScale', 1);
   const frameStyle = (window.frameElement as HTMLElement | null)?.style;
 
-  // A frame's `color-scheme` decides `prefers-color-scheme` inside it.
-  colorScheme$.subscribe((scheme) =>
-    frameStyle?.setProperty('color-scheme', scheme === 'system' ? 'light dark' : scheme),
-  );
+  overrideAppearance(colorScheme$);
   width$.subscribe((width) => {
     frameStyle?.setProperty('width', `${width}px`);
     frameStyle?.setProperty('height', `${HEIGHTS_BY_WIDTH[width]}px`);

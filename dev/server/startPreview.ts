@@ -31,6 +31,8 @@ async function startPreview(requestedPort: number, isLive: boolean): Promise<voi
     response: http.ServerResponse,
   ): Promise<unknown> {
     const { pathname, searchParams } = new URL(request.url ?? '/', 'http://localhost');
+    response.setHeader('x-frame-options', 'SAMEORIGIN');
+    // The shell is static, so a link from any page may open it.
     if (pathname === '/')
       return response.setHeader('content-type', 'text/html').end(await readFile(SHELL_PATH));
     if (!isOwnPageRequest(request.headers, port)) return response.writeHead(403).end();

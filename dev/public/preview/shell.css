@@ -38,7 +38,7 @@ iframe {
     0 24px 60px #0005;
 }
 aside {
-  width: 320px;
+  width: 344px;
   max-height: calc(100vh - 48px);
   overflow-y: auto;
 }

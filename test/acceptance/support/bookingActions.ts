@@ -3,7 +3,7 @@ import type { Phone } from './openPhone';
 import { getButton, sendMessage } from './pageActions';
 
 export const BOOKING_REQUEST = 'Book a table for 4 at Osteria Luna tonight around 8';
-export const CONSENT_LABEL = 'Allow';
+export const CONSENT_LABEL = 'Use my details';
 export const APPROVE_LABEL = 'Approve with Face ID';
 
 /** Goes from a fresh install to the approval sheet for the booking's final button. */
