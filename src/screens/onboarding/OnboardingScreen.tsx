@@ -3,7 +3,7 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { providerDefinitions } from '../../core/providers/providerDefinitions';
 import { Button } from '../../ui/Button';
 import { Icon, type IconComponent } from '../../ui/Icon';
@@ -16,18 +16,32 @@ import { useBiometricName } from '../services/useBiometricName';
 import { useOpenUrl } from '../services/useOpenUrl';
 import { useCompleteOnboarding } from './useCompleteOnboarding';
 
+const MIN_FULL_HEADLINE_WIDTH = 360;
+
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { colors } = useTheme();
   const completeOnboarding = useCompleteOnboarding();
   const openUrl = useOpenUrl();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADLINE_WIDTH;
   return (
-    <Screen>
+    <Screen
+      contentStyle={styles.content}
+      footer={
+        <>
+          <Button
+            label="Add provider"
+            onPress={() => navigation.navigate('ProviderEdit', { isOnboarding: true })}
+          />
+          <Button label="Look around first" variant="secondary" onPress={completeOnboarding} />
+        </>
+      }
+    >
       <View style={styles.introduction}>
         <View style={[styles.logo, { backgroundColor: colors.accent }]}>
           <Icon icon={MousePointerClick} color="onAccent" size={36} />
         </View>
         <View style={styles.headline}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant="display" style={isNarrow && styles.narrowHeadline}>
             {'Hand off the errand.\nKeep the last word.'}
           </Text>
           <Text color="textSecondary">
@@ -36,19 +50,12 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         </View>
         <Features />
       </View>
-      <View style={styles.actions}>
-        <Button
-          label="Add provider"
-          onPress={() => navigation.navigate('ProviderEdit', { isOnboarding: true })}
-        />
-        <Button label="Look around first" variant="secondary" onPress={completeOnboarding} />
-        <Button
-          label="Where do I get a key?"
-          variant="plain"
-          size="small"
-          onPress={() => openUrl(providerDefinitions.gemini.keyUrl)}
-        />
-      </View>
+      <Button
+        label="Where do I get a key?"
+        variant="plain"
+        size="small"
+        onPress={() => openUrl(providerDefinitions.gemini.keyUrl)}
+      />
     </Screen>
   );
 }
@@ -97,6 +104,7 @@ function Feature({ icon, title, description }: FeatureProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
   introduction: { flexGrow: 1, gap: SPACING.lg + 4, padding: SPACING.sm, paddingTop: 40 },
   logo: {
     width: 68,
@@ -107,8 +115,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   headline: { gap: SPACING.sm },
+  narrowHeadline: { fontSize: 26, lineHeight: 32 },
   features: { gap: SPACING.lg + 4, paddingTop: SPACING.md },
   feature: { flexDirection: 'row', gap: SPACING.md + 2 },
   featureText: { flex: 1 },
-  actions: { gap: SPACING.sm, marginBottom: -SPACING.md },
 });

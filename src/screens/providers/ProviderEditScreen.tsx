@@ -84,5 +84,5 @@ function ProviderEditor({ provider, isOnboarding }: ProviderEditorProps): ReactE
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, minWidth: '40%' },
+  action: { flexGrow: 1, minWidth: '48%' },
 });
