@@ -121,7 +121,7 @@ test('returns the same results as the memory storage after random writes', async
     fc.nat(3),
     queryArbitrary,
     async (note, choice, query) => {
-      const operation = [note, choice === 0, query as MangoQuery<Note>] as const;
+      const operation = [note, choice === 0, query as unknown as MangoQuery<Note>] as const;
       expect(await runOperation(collection, ...operation)).toEqual(
         await runOperation(referenceCollection, ...operation),
       );
