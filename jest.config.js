@@ -20,7 +20,14 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   // Only the default preset configures Babel for a project without a babel.config.js.
   const [transformer, options] = defaultPreset.transform['\\.[jt]sx?$'];
-  const babelTransform = [transformer, { ...options, caller: { ...options.caller, platform } }];
+  const babelTransform = [
+    transformer,
+    {
+      ...options,
+      caller: { ...options.caller, platform },
+      plugins: [require.resolve('./test/support/jestDynamicImportPlugin')],
+    },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -1,16 +1,20 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { SIZE, SPACING, useTheme, type ColorName } from './theme';
 import { useIsLargeText } from './useIsLargeText';
+
+const MIN_INLINE_BADGE_WIDTH = 360;
 
 export interface ListRowProps {
   title: string;
   subtitle?: string;
   /** The current value, shown on the right. */
   value?: string;
+  /** A `StatusPill`. It moves below the title when the row has no room for it. */
+  badge?: ReactNode;
   icon?: IconComponent;
   iconColor?: ColorName;
   /** Replaces `icon`, for example with an `IconTile`. */
@@ -51,6 +55,7 @@ function ListRowContent({
   title,
   subtitle,
   value,
+  badge,
   icon,
   iconColor,
   leading,
@@ -62,6 +67,7 @@ function ListRowContent({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const isBadgeStacked = useWindowDimensions().width < MIN_INLINE_BADGE_WIDTH || isLargeText;
   const titleColor = isDestructive ? 'danger' : 'text';
   const valueText = value ? (
     <Text color="textSecondary" style={!isLargeText && styles.value}>
@@ -82,8 +88,10 @@ function ListRowContent({
             </Text>
           ) : null}
           {isLargeText && valueText}
+          {badge && isBadgeStacked ? <View style={styles.stackedBadge}>{badge}</View> : null}
         </View>
         {!isLargeText && valueText}
+        {!isBadgeStacked && badge}
         {trailing}
         {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
       </View>
@@ -103,5 +111,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   text: { flex: 1, paddingVertical: 11 },
+  stackedBadge: { flexDirection: 'row', paddingTop: SPACING.xs },
   value: { maxWidth: '55%', textAlign: 'right', paddingVertical: SPACING.sm },
 });

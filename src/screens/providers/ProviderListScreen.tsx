@@ -48,7 +48,7 @@ export function ProviderListScreen({ navigation }: ScreenProps<'ProviderList'>):
               title={provider.label}
               subtitle={formatModelCount(provider.models.length)}
               leading={<ProviderTile kind={provider.kind} />}
-              trailing={<ProviderStatusPill provider={provider} />}
+              badge={<ProviderStatusPill provider={provider} />}
               onPress={() => navigation.navigate('ProviderEdit', { providerId: provider.id })}
             />
           ))}
