@@ -4,7 +4,7 @@ import type { BrowserSession, SessionOptions } from '../../core/browser/Browser'
 export async function createNativeSession(
   nativeModule: AgentBrowserModule,
   id: string,
-  options: SessionOptions & { shouldKeepSessionCookies?: boolean },
+  options: SessionOptions,
 ): Promise<BrowserSession> {
   await nativeModule.createSession(
     id,
