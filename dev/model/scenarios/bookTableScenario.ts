@@ -29,10 +29,7 @@ export const bookTableScenario: Scenario = {
     if (lastCall.resultText.includes('The user said no')) {
       return [buildText('I left your details out, so nothing was booked.')];
     }
-    if (
-      lastCall.resultText.includes('The user operated') ||
-      lastCall.resultText.includes('took over')
-    ) {
+    if (lastCall.resultText.includes('Read the page again')) {
       return [buildToolCall('read_page', {})];
     }
 

@@ -66,12 +66,14 @@ export interface ActionRefusal {
 /** `actualValue` is what the field holds after typing or selecting. */
 export type ActionOutcome = { kind: 'performed'; actualValue?: string } | ActionRefusal;
 
+/** `busy` means that the timeout came first; `navigating` that the page asked for a document. */
+export type IdleStatus = 'idle' | 'busy' | 'navigating';
+
 /** Every command of the page script. Commands are data; no code is sent to a page. */
 export interface PageCommands extends PolicyCommands {
   readDocument: { input: null; output: DocumentContent };
   performAction: { input: PageAction; output: ActionOutcome };
-  /** Returns false when the page was still busy after `timeoutMs`. */
-  waitForPageIdle: { input: { timeoutMs: number }; output: boolean };
+  waitForPageIdle: { input: { timeoutMs: number }; output: IdleStatus };
   /** Returns false when the DOM did not change within `timeoutMs`. */
   waitForChange: { input: { timeoutMs: number }; output: boolean };
 }

@@ -1,4 +1,6 @@
+import type { IdleStatus } from '../../core/browser/pageProtocol';
 import { ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
+import { observeNavigationIntent, takeNavigationIntent } from './navigationIntent';
 
 /** Longer than the main world's attribution window, so that no caused work starts afterwards. */
 const QUIET_PERIOD_MS = 60;
@@ -28,6 +30,7 @@ const observer = new MutationObserver((records) => {
 
 export function observePageActivity(): void {
   observer.observe(document, OBSERVER_OPTIONS);
+  observeNavigationIntent();
   addEventListener('DOMContentLoaded', () => (contentLoadedAt = lastWorkAt = performance.now()));
   addEventListener(PENDING_COUNT_EVENT, (event) => {
     pendingCount = Number((event as CustomEvent<unknown>).detail);
@@ -45,10 +48,11 @@ export function markActionStarted(target: Element | null): void {
 }
 
 /** Uses timers only, because a hidden view fires no animation frames. */
-export async function waitForPageIdle({ timeoutMs }: { timeoutMs: number }): Promise<boolean> {
+export async function waitForPageIdle({ timeoutMs }: { timeoutMs: number }): Promise<IdleStatus> {
   const isIdle = await waitUntil(isPageIdle, timeoutMs);
   isAwaitingEffects = false;
-  return isIdle;
+  if (takeNavigationIntent()) return 'navigating';
+  return isIdle ? 'idle' : 'busy';
 }
 
 export async function waitForChange({ timeoutMs }: { timeoutMs: number }): Promise<boolean> {

@@ -11,6 +11,8 @@ export interface PageState {
   /** The origins of the live documents, by document id, as the engine reported them. */
   readonly origins: Map<string, string>;
   isNavigating: boolean;
+  /** True when the engine has blocked or diverted a navigation since the page was last idle. */
+  hasCancelledNavigation: boolean;
   /** A failed load that has not been reported yet. */
   loadError: PageError | null;
   closeError: PageError | null;
@@ -30,6 +32,7 @@ export function createPageState(clock: Clock, channel: CommandChannel): PageStat
     mainDocumentId: null,
     origins: new Map(),
     isNavigating: false,
+    hasCancelledNavigation: false,
     loadError: null,
     closeError: null,
   };
@@ -93,6 +96,9 @@ function applyMessage(
 }
 
 function applyNavigationEvent(state: PageState, event: BrowserEvent): void {
+  if (['download', 'external_scheme', 'navigation_blocked'].includes(event.kind)) {
+    state.hasCancelledNavigation = true;
+  }
   if (event.kind === 'download' || event.kind === 'external_scheme') state.isNavigating = false;
   if (event.kind === 'navigation_blocked' && event.isMainFrame) state.isNavigating = false;
   if (event.kind === 'popup') state.isNavigating = true;

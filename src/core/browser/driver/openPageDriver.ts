@@ -6,13 +6,11 @@ import { createPageState, type PageStateStore } from './createPageState';
 import type { PageDriver } from './PageDriver';
 import { PageError } from './PageError';
 import { readPageContent } from './readPageContent';
+import { waitForPageIdle } from './waitForPageIdle';
 
-export const LOAD_TIMEOUT_MS = 30_000;
 const COMMAND_TIMEOUT_MS = 10_000;
-const IDLE_TIMEOUT_MS = 8000;
 /** The engine reports nothing when there is no history entry or it is in the same document. */
 const BACK_START_TIMEOUT_MS = 500;
-const MAX_REDIRECT_COUNT = 8;
 
 export type DialogEvent = Extract<BrowserEvent, { kind: 'dialog' }>;
 
@@ -108,44 +106,4 @@ function createDriver(
     },
   };
   return driver;
-}
-
-async function waitForPageIdle(
-  driver: PageDriver,
-  store: PageStateStore,
-  frameDocumentId: string | undefined,
-): Promise<boolean> {
-  const { state } = store;
-  if (frameDocumentId && frameDocumentId !== state.mainDocumentId) {
-    await waitForDocumentIdle(driver, frameDocumentId);
-  }
-  for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
-    await waitForNavigation(store);
-    const documentId = state.mainDocumentId;
-    if (documentId === null) throw new PageError('load_failed', 'The URL is not a web page');
-    const isIdle = await waitForDocumentIdle(driver, documentId);
-    if (!state.isNavigating && !state.loadError && documentId === state.mainDocumentId)
-      return isIdle;
-  }
-  throw new PageError('load_failed', `The page redirected more than ${MAX_REDIRECT_COUNT} times`);
-}
-
-async function waitForNavigation({ state, waitUntil }: PageStateStore): Promise<void> {
-  if (!(await waitUntil(() => !state.isNavigating, LOAD_TIMEOUT_MS))) {
-    state.isNavigating = false;
-    throw new PageError('load_timeout', `The page did not load within ${LOAD_TIMEOUT_MS} ms`);
-  }
-  const error = state.closeError ?? state.loadError;
-  state.loadError = null;
-  if (error) throw error;
-}
-
-async function waitForDocumentIdle(driver: PageDriver, documentId: string): Promise<boolean> {
-  try {
-    const options = { documentId, timeoutMs: IDLE_TIMEOUT_MS + COMMAND_TIMEOUT_MS };
-    return await driver.sendCommand('waitForPageIdle', { timeoutMs: IDLE_TIMEOUT_MS }, options);
-  } catch (error) {
-    if (error instanceof PageError && error.kind === 'unloaded') return false;
-    throw error;
-  }
 }

@@ -57,11 +57,14 @@ export async function executeApprovedPress(
     const result = await executePress(runBrowser, press);
     if (result.isRefused) return { ...result, approvalOutcome: { kind: 'invalidated' } };
 
-    const text = readConfirmationText(before, await driver.readPage());
-    if (text === null || state.hasBlockedNavigation) {
+    const after = await driver.readPage();
+    if (state.hasBlockedNavigation || JSON.stringify(before) === JSON.stringify(after)) {
       return createUnknownOutcome('The page showed no confirmation');
     }
-    const { screenshotPath } = await saveScreenshot(runBrowser);
+    const text = readConfirmationText(before, after);
+    if (text === null) return { ...result, isLast: true, approvalOutcome: { kind: 'executed' } };
+    // The confirmation has been read, so a failed screenshot must not make the outcome unknown.
+    const screenshotPath = (await saveScreenshot(runBrowser).catch(() => null))?.screenshotPath;
     const confirmation = { text, ...(screenshotPath && { screenshotPath }) };
     return { ...result, isLast: true, approvalOutcome: { kind: 'executed', confirmation } };
   } catch (error) {

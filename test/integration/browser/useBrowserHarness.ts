@@ -1,0 +1,145 @@
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import {
+  launchChromiumBrowser,
+  type ChromiumBrowser,
+} from '../../../dev/browser/launchChromiumBrowser';
+import { createScriptedProviderFetch } from '../../../dev/model/createScriptedProviderFetch';
+import { createScriptedReply } from '../../../dev/model/createScriptedReply';
+import { readScriptedPage } from '../../../dev/model/readScriptedPage';
+import { buildText, buildToolCall, type ReplyPart } from '../../../dev/model/replyBuilders';
+import type { Script } from '../../../dev/model/Scenario';
+import type { SiteRequest, SiteResponse } from '../../../dev/sites/DemoSite';
+import { startDemoSites, type DemoSites } from '../../../dev/sites/startDemoSites';
+import type { ModelRequest } from '../../../src/core/models/ModelClient';
+import { EMPTY_USER_PROFILE, userProfileSetting } from '../../../src/core/profile/UserProfile';
+import type { RunState } from '../../../src/core/runs/Run';
+import { connectTestProvider, createTestServices } from '../../support/createTestServices';
+import { waitForRunState } from '../../support/waitForRun';
+
+export const TEST_PROFILE = {
+  ...EMPTY_USER_PROFILE,
+  firstName: 'Sam',
+  lastName: 'Taylor',
+  email: 'sam@example.com',
+  phone: '555 0142',
+};
+
+const PAGE_URL = 'https://fixture.example/';
+
+/** An action on the control with the accessible name `name`. */
+export interface NamedAction {
+  action: string;
+  name?: string;
+  value?: string;
+  final?: boolean;
+}
+
+/** The actions of one `act_on_page` call, or any other tool call. */
+type Call = NamedAction[] | ReplyPart;
+type Routes = Record<string, (request: SiteRequest) => SiteResponse | Promise<SiteResponse>>;
+
+function createCallScript(calls: Call[]): Script {
+  return ({ messages }) => {
+    const results = messages
+      .flatMap(({ parts }) => parts)
+      .flatMap((part) => (part.kind === 'tool_result' ? [{ resultText: part.text }] : []));
+    const call = calls[results.length] ?? buildText('Finished.');
+    if (!Array.isArray(call)) return [call];
+    const { controls } = readScriptedPage(results);
+    const actions = call.map(({ name, ...action }) => ({
+      ...action,
+      ref: controls.find((control) => control.name === name)?.ref,
+    }));
+    return [buildToolCall('act_on_page', { actions })];
+  };
+}
+
+/** Starts Chromium and the demo sites for one test file. */
+export function useBrowserHarness() {
+  let sites: DemoSites;
+  let browser: ChromiumBrowser;
+  let firstRequestIndex = 0;
+  beforeAll(async () => {
+    sites = await startDemoSites();
+    browser = await launchChromiumBrowser({ demoSites: sites });
+  });
+  beforeEach(() => void (firstRequestIndex = sites.requests.length));
+  afterAll(async () => {
+    await browser.close();
+    await sites.close();
+  });
+
+  async function createApp(script: Script = createScriptedReply) {
+    const requests: ModelRequest[] = [];
+    const fetch = createScriptedProviderFetch({
+      script: (request) => (requests.push(request), script(request)),
+    });
+    const services = await createTestServices({ browser, fetch });
+    onTestFinished(() => services.closeServices());
+    await connectTestProvider(services);
+    await services.settings.setSetting(userProfileSetting, TEST_PROFILE);
+    return { services, requests };
+  }
+
+  async function startRun(app: Awaited<ReturnType<typeof createApp>>, text: string) {
+    const { runs, chats } = app.services;
+    const chat = await chats.createChat();
+    const sent = await runs.sendMessage(chat.id, { text, attachments: [] });
+    if (sent.kind !== 'started') throw new Error(`sendMessage returned ${sent.kind}`);
+    const { runId } = sent;
+    const waitForState = (state: RunState) => waitForRunState(runs, runId, state);
+    const waitForApproval = async () => (await waitForState('awaiting_approval')).approvals.at(-1)!;
+    const listParts = async () => (await chats.listMessages(chat.id)).flatMap(({ parts }) => parts);
+    return {
+      ...app,
+      runId,
+      waitForState,
+      waitForApproval,
+      approve: async () => runs.approveAction(runId, (await waitForApproval()).id),
+      decline: async () => runs.declineAction(runId, (await waitForApproval()).id),
+      async answerConsent(isGranted: boolean) {
+        await waitForState('awaiting_consent');
+        await runs.answerConsent(runId, isGranted);
+      },
+      /** Waits for the run to succeed and returns the text of its last part of this kind. */
+      async getLastText(kind: 'tool_result' | 'text' = 'tool_result') {
+        await waitForState('succeeded');
+        const parts = await listParts();
+        return parts.flatMap((part) => (part.kind === kind ? [part.text] : [])).at(-1) ?? '';
+      },
+    };
+  }
+
+  /** Serves `html`, and starts a run that opens it and then makes `calls`. */
+  async function startPageRun(html: string, calls: Call[] = [], routes: Routes = {}) {
+    const body = `<!doctype html><meta name="viewport" content="width=device-width"><title>Fixture</title><body>${html}`;
+    for (const host of ['fixture.example', 'other.example']) {
+      sites.registerSite({
+        host,
+        handleRequest: (request) =>
+          routes[request.url.pathname]?.(request) ??
+          (request.url.pathname === '/'
+            ? { body }
+            : { body: '<title>Result</title><h1>Received</h1>' }),
+      });
+    }
+    const script = createCallScript([buildToolCall('open_page', { url: PAGE_URL }), ...calls]);
+    return startRun(await createApp(script), 'Do it');
+  }
+
+  return {
+    createApp,
+    startRun,
+    startPageRun,
+    getBrowser: () => browser,
+    getLivePage: () => [...browser.sessions.values()].at(-1)!.page,
+    /** Returns the form bodies that the sites received by POST at `path` during this test. */
+    listPosts: (path: string) =>
+      sites.requests
+        .slice(firstRequestIndex)
+        .filter(({ method, url }) => method === 'POST' && url.pathname === path)
+        .map(({ body }) => Object.fromEntries(new URLSearchParams(body))),
+    getLastResult: async (...parameters: Parameters<typeof startPageRun>) =>
+      (await startPageRun(...parameters)).getLastText(),
+  };
+}
