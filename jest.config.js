@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   '@openrouter',
   '@workflow',
   'eventsource-parser',
+  'zod/.*\\.js$',
 ];
 
 function createProject(platform) {
