@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { buildToolCall } from '../../../dev/model/replyBuilders';
 import { createRunHarness, createTestTool } from '../../../test/support/createRunHarness';
 
-/** Starts one run that holds the browser in `useBrowser`, then a second run. */
-async function startTwoRuns(useBrowser) {
+/** Starts one run that holds the browser in `holdBrowser`, then a second run. */
+async function startTwoRuns(holdBrowser) {
   const acquired$ = new Subject();
   let isFirstCall = true;
   const tool = createTestTool({
@@ -13,7 +13,7 @@ async function startTwoRuns(useBrowser) {
       if (!isFirstCall) return { text: 'second' };
       isFirstCall = false;
       acquired$.next(true);
-      await useBrowser(context);
+      await holdBrowser(context);
       return { text: 'first' };
     },
   });
