@@ -3,9 +3,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { buildToolCall } from '../../../dev/model/replyBuilders';
 import { LOAD_TIMEOUT_MS } from '../../../src/core/browser/driver/waitForPageIdle';
-import { useBrowserHarness } from './useBrowserHarness';
+import { setUpBrowserHarness } from './setUpBrowserHarness';
 
-const { getLastResult, startPageRun } = useBrowserHarness();
+const { getLastResult, startPageRun } = setUpBrowserHarness();
 const SHOW_MORE = [{ action: 'click', name: 'Show more' }];
 
 test.each([

@@ -2,10 +2,10 @@ import { countTokens } from 'gpt-tokenizer';
 import { firstValueFrom } from 'rxjs';
 import { expect, test } from 'vitest';
 import { EMPTY_USER_PROFILE, userProfileSetting } from '../../../src/core/profile/UserProfile';
-import { useBrowserHarness } from './useBrowserHarness';
+import { setUpBrowserHarness } from './setUpBrowserHarness';
 
 const BOOKING_TEXT = 'Book a table for 4 at Osteria Luna tonight around 8';
-const harness = useBrowserHarness();
+const harness = setUpBrowserHarness();
 const listBookings = () => harness.listPosts('/reservations/confirm');
 
 async function startBookingRun(text = BOOKING_TEXT) {

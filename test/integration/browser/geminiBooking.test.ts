@@ -6,9 +6,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createScriptedProviderFetch } from '../../../dev/model/createScriptedProviderFetch';
 import { userProfileSetting } from '../../../src/core/profile/UserProfile';
 import { createTestServices } from '../../support/createTestServices';
-import { TEST_PROFILE, useBrowserHarness } from './useBrowserHarness';
+import { TEST_PROFILE, setUpBrowserHarness } from './setUpBrowserHarness';
 
-const harness = useBrowserHarness();
+const harness = setUpBrowserHarness();
 
 /** Serves the scripted provider over HTTP on loopback. */
 async function startGeminiServer() {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { useBrowserHarness } from './useBrowserHarness';
+import { setUpBrowserHarness } from './setUpBrowserHarness';
 
-const { getLastResult, startPageRun, listPosts, getLivePage } = useBrowserHarness();
+const { getLastResult, startPageRun, listPosts, getLivePage } = setUpBrowserHarness();
 const ORDER_FORM = `<form method="post" action="/commit"><input aria-label="Note" name="note">
   <p>Shipping $5.00</p><p>Total <b>$44.00</b></p><button>Place order</button></form>`;
 const PLACE_ORDER = [{ action: 'click', name: 'Place order' }];

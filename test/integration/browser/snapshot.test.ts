@@ -1,9 +1,9 @@
 import { countTokens } from 'gpt-tokenizer';
 import { expect, test } from 'vitest';
 import { buildToolCall } from '../../../dev/model/replyBuilders';
-import { useBrowserHarness } from './useBrowserHarness';
+import { setUpBrowserHarness } from './setUpBrowserHarness';
 
-const { getLastResult } = useBrowserHarness();
+const { getLastResult } = setUpBrowserHarness();
 
 const createLinks = (count: number) =>
   Array.from(

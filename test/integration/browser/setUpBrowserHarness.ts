@@ -55,7 +55,7 @@ function createCallScript(calls: Call[]): Script {
 }
 
 /** Starts Chromium and the demo sites for one test file. */
-export function useBrowserHarness() {
+export function setUpBrowserHarness() {
   let sites: DemoSites;
   let browser: ChromiumBrowser;
   let firstRequestIndex = 0;
