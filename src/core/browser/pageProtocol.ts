@@ -1,3 +1,4 @@
+import type { ActionOutcome, PageAction } from './actionProtocol';
 import type { PolicyCommands } from './policy/policyProtocol';
 
 /** The part of the page that holds an item. It decides the item's share of the token limit. */
@@ -40,31 +41,6 @@ export interface DocumentContent {
   title: string;
   items: PageItem[];
 }
-
-export type PageAction =
-  | { kind: 'click' | 'enter'; elementId: number }
-  | { kind: 'type' | 'select'; elementId: number; value: string }
-  | { kind: 'scroll'; elementId?: number; direction: 'up' | 'down' };
-
-export type RefusalReason =
-  | 'stale'
-  | 'covered'
-  | 'disabled'
-  | 'not_editable'
-  | 'no_such_option'
-  | 'secret'
-  | 'changed'
-  | 'invalid_form';
-
-export interface ActionRefusal {
-  kind: 'refused';
-  reason: RefusalReason;
-  /** The text of the covering element, the available options, or the invalid fields. */
-  detail?: string;
-}
-
-/** `actualValue` is what the field holds after typing or selecting. */
-export type ActionOutcome = { kind: 'performed'; actualValue?: string } | ActionRefusal;
 
 /** `busy` means that the timeout came first; `navigating` that the page asked for a document. */
 export type IdleStatus = 'idle' | 'busy' | 'navigating';

@@ -1,4 +1,4 @@
-import type { ActionOutcome } from '../../core/browser/pageProtocol';
+import type { ActionOutcome } from '../../core/browser/actionProtocol';
 import { getFieldValue, isEditingHost, isFieldElement } from '../dom/controls';
 import { isToggleInput } from '../dom/visibility';
 import { normalizeText } from '../dom/visibleText';

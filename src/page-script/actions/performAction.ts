@@ -1,4 +1,4 @@
-import type { ActionOutcome, PageAction } from '../../core/browser/pageProtocol';
+import type { ActionOutcome, PageAction } from '../../core/browser/actionProtocol';
 import { findElement } from '../dom/elementRegistry';
 import { markActionStarted } from '../idle/pageActivity';
 import { getSecretKind } from '../policy/getSecretKind';

@@ -1,4 +1,4 @@
-import type { ActionRefusal } from '../../core/browser/pageProtocol';
+import type { ActionRefusal } from '../../core/browser/actionProtocol';
 import { listAncestors } from '../dom/composedTree';
 import { isDisabled } from '../dom/controls';
 import { findElement } from '../dom/elementRegistry';

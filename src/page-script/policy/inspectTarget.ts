@@ -1,4 +1,4 @@
-import type { ActionRefusal } from '../../core/browser/pageProtocol';
+import type { ActionRefusal } from '../../core/browser/actionProtocol';
 import type { TargetFacts, TargetInspection } from '../../core/browser/policy/policyProtocol';
 import { findDefaultButton, isSubmitButton } from '../actions/pressEnter';
 import { resolveTarget } from '../actions/resolveTarget';

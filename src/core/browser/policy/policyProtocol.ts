@@ -1,4 +1,4 @@
-import type { ActionOutcome, ActionRefusal } from '../pageProtocol';
+import type { ActionOutcome, ActionRefusal } from '../actionProtocol';
 
 export type SecretKind = 'sign_in' | 'payment_details' | 'one_time_code';
 

@@ -1,6 +1,6 @@
 import type { ToolResult } from '../../tools/Tool';
 import { PageError } from '../driver/PageError';
-import type { ActionRefusal, RefusalReason } from '../pageProtocol';
+import type { ActionRefusal, RefusalReason } from '../actionProtocol';
 
 /** `text` is a short status without page content; the tool appends the snapshot once. */
 export interface ActionResult extends ToolResult {

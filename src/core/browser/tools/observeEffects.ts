@@ -1,5 +1,5 @@
 import type { PageContent } from '../driver/PageDriver';
-import type { ActionRefusal } from '../pageProtocol';
+import type { ActionRefusal } from '../actionProtocol';
 import { isSamePage } from '../snapshot/createSnapshotWriter';
 import { createRefusalResult, type ActionResult } from './ActionResult';
 import { quotePageTitle } from './describeStep';
