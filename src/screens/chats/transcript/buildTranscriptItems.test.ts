@@ -37,3 +37,13 @@ test('omits the streaming reply once its message is stored', () => {
 
   expect(items.filter(({ kind }) => kind === 'reply')).toMatchObject([{ text: 'Booked' }]);
 });
+
+test('inserts the run card after text that accompanies a later tool call', () => {
+  const progress = createMessage('progress', 'assistant', '8 PM is free');
+  progress.parts.push({ kind: 'tool_call', callId: 'call', toolName: 'click', inputJson: '{}' });
+  const messages = [REQUEST, createMessage('first', 'assistant', ''), progress];
+
+  const items = buildTranscriptItems(messages, [ACTIVE_RUN], null);
+
+  expect(items.map(({ id }) => id)).toEqual(['request', 'progress', 'run']);
+});

@@ -33,13 +33,22 @@ function buildMessageItems(message: Message): TranscriptItem[] {
   return [{ kind: 'reply', id: message.id, text, reasoning, isStreaming: false }];
 }
 
-/** The run card follows the run's first assistant message, or everything when there is none. */
+/** Prefers the first text that accompanies a tool call to the first assistant message. */
+function findFirstReplyIndex(messages: readonly Message[]): number {
+  const textIndex = messages.findIndex(
+    (message) =>
+      message.parts.some(({ kind }) => kind === 'tool_call') && joinParts(message, 'text') !== '',
+  );
+  return textIndex === -1 ? messages.findIndex(({ role }) => role === 'assistant') : textIndex;
+}
+
+/** The run card follows the run's first reply, or everything when there is none. */
 function buildRunItems(
   run: Run,
   messages: Message[],
   reply: StreamingReply | null,
 ): TranscriptItem[] {
-  const firstReplyIndex = messages.findIndex(({ role }) => role === 'assistant');
+  const firstReplyIndex = findFirstReplyIndex(messages);
   const splitIndex = firstReplyIndex === -1 ? messages.length : firstReplyIndex + 1;
   const before = messages.slice(0, splitIndex).flatMap(buildMessageItems);
   const after = messages.slice(splitIndex).flatMap(buildMessageItems);
