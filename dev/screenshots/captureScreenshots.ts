@@ -1,13 +1,24 @@
 import { spawn } from 'node:child_process';
-import { resolve } from 'node:path';
+import { readdirSync } from 'node:fs';
+import { parse, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
 import { openPhone } from '../../test/acceptance/support/openPhone';
 import { findChromiumPath } from '../browser/findChromiumPath';
-import { SCREENSHOT_FLOWS } from './screenshotFlows';
+import {
+  ALL_VARIANTS,
+  REGULAR_VIEWPORT,
+  THEME_VARIANTS,
+  type DisplayVariant,
+} from './displayVariants';
+import { findAccessibilityProblems } from './findAccessibilityProblems';
+import type { ScreenshotFlow } from './ScreenshotFlow';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../artifacts/screenshots');
-const TRANSITION_DURATION_MS = 500;
+const FLOW_DIRECTORY = resolve(__dirname, 'flows');
+const TRANSITION_DURATION_MS = 400;
 
 /** Starts a preview that stops when this process exits, and returns its URL. */
 async function spawnPreview(): Promise<string> {
@@ -26,31 +37,59 @@ async function spawnPreview(): Promise<string> {
   throw new Error('The preview exited before it was ready');
 }
 
-async function captureBothThemes(page: Page, name: string): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(TRANSITION_DURATION_MS);
-    await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`) });
-  }
+async function applyVariant(page: Page, variant: DisplayVariant): Promise<void> {
+  await page.setViewportSize(variant.viewport);
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.evaluate((scale) => window.preview.display.fontScale$.next(scale), variant.fontScale);
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
 }
 
-/** Runs the flows named in `flowNames`, or all of them when it is empty. */
-async function captureScreenshots(flowNames: string[]): Promise<void> {
+/** Saves the screen in each variant and returns the accessibility problems of the last one. */
+async function captureScreen(
+  page: Page,
+  name: string,
+  variants: DisplayVariant[],
+): Promise<string[]> {
+  for (const variant of variants) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, `${name}-${variant.name}.png`) });
+  }
+  return (await findAccessibilityProblems(page)).map((problem) => `${name}: ${problem}`);
+}
+
+/** Usage: `npm run capture:screenshots -- [--quick] [FLOW ...]`. Returns the problems found. */
+async function captureScreenshots(): Promise<string[]> {
+  const { values, positionals } = parseArgs({
+    options: { quick: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  const variants = values.quick ? THEME_VARIANTS : ALL_VARIANTS;
+  const allFlowNames = readdirSync(FLOW_DIRECTORY).map((fileName) => parse(fileName).name);
   const previewUrl = process.env.PREVIEW_URL ?? (await spawnPreview());
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
-  for (const [flowName, runFlow] of Object.entries(SCREENSHOT_FLOWS)) {
-    if (flowNames.length > 0 && !flowNames.includes(flowName)) continue;
-    const page = await browser.newPage({
-      viewport: { width: 390, height: 844 },
-      deviceScaleFactor: 2,
-    });
+  const problems: string[] = [];
+  for (const flowName of positionals.length > 0 ? positionals : allFlowNames) {
+    const flowUrl = pathToFileURL(resolve(FLOW_DIRECTORY, `${flowName}.ts`));
+    const { runFlow } = (await import(flowUrl.href)) as { runFlow: ScreenshotFlow };
+    const context = await browser.newContext({ viewport: REGULAR_VIEWPORT, locale: 'en-US' });
+    const page = await context.newPage();
     const phone = await openPhone(page, previewUrl);
-    await runFlow(phone, (name) => captureBothThemes(page, name));
+    try {
+      await runFlow(phone, async (name) => {
+        problems.push(...(await captureScreen(page, name, variants)));
+      });
+    } catch (error) {
+      await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, `${flowName}-failure.png`) });
+      problems.push(`Flow ${flowName} failed: ${(error as Error).stack}`);
+    }
     await phone.control((preview) => preview.eraseDevice());
-    await page.close();
+    await context.close();
   }
   await browser.close();
-  console.log(`Wrote ${OUTPUT_DIRECTORY}`);
+  return problems;
 }
 
-void captureScreenshots(process.argv.slice(2)).then(() => process.exit());
+void captureScreenshots().then((problems) => {
+  console.log([...problems, `Wrote ${OUTPUT_DIRECTORY}; ${problems.length} problems`].join('\n'));
+  process.exit(problems.length > 0 ? 1 : 0);
+});

@@ -1,7 +1,7 @@
-import { openTab } from '../../test/acceptance/support/pageActions';
-import type { ScreenshotFlow } from './ScreenshotFlow';
+import { openTab } from '../../../test/acceptance/support/pageActions';
+import type { ScreenshotFlow } from '../ScreenshotFlow';
 
-export const captureTabs: ScreenshotFlow = async ({ page, loadSampleData }, capture) => {
+export const runFlow: ScreenshotFlow = async ({ page, loadSampleData }, capture) => {
   await capture('onboarding');
   await loadSampleData();
   for (const tabName of ['Home', 'Chats', 'Tasks', 'Files', 'Settings'] as const) {

@@ -2,11 +2,11 @@ import {
   APPROVE_LABEL,
   BOOKING_REQUEST,
   CONSENT_LABEL,
-} from '../../test/acceptance/support/bookingActions';
-import { getButton, getText, sendMessage } from '../../test/acceptance/support/pageActions';
-import type { ScreenshotFlow } from './ScreenshotFlow';
+} from '../../../test/acceptance/support/bookingActions';
+import { getButton, getText, sendMessage } from '../../../test/acceptance/support/pageActions';
+import type { ScreenshotFlow } from '../ScreenshotFlow';
 
-export const captureBooking: ScreenshotFlow = async ({ page, loadSampleData }, capture) => {
+export const runFlow: ScreenshotFlow = async ({ page, loadSampleData }, capture) => {
   await loadSampleData();
   await sendMessage(page, BOOKING_REQUEST);
   await getButton(page, CONSENT_LABEL).waitFor();
