@@ -33,11 +33,10 @@ export function DetailRows({ rows }: { rows: readonly DetailRow[] }): ReactEleme
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     columnGap: SPACING.md,
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
   },
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  label: { maxWidth: '45%' },
+  value: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { ScalePressable } from '../../ui/ScalePressable';
 import { RADIUS, useTheme } from '../../ui/theme';
 import { useServices } from '../services/useServices';
 
-const CROPPED_HEIGHT = 150;
+const CROPPED_HEIGHT = 164;
 
 interface PageScreenshotProps {
   path: string;
@@ -30,10 +30,7 @@ export function PageScreenshot({
   const imageHeight = width / aspectRatio;
   const height = isExpanded ? imageHeight : CROPPED_HEIGHT;
   // The target sits low in the strip, because what explains a button stands above it.
-  const offsetY = Math.max(
-    0,
-    Math.min(centerY * imageHeight - height * 0.75, imageHeight - height),
-  );
+  const offsetY = Math.max(0, Math.min(centerY * imageHeight - height * 0.8, imageHeight - height));
   return (
     <ScalePressable
       aria-label={label}

@@ -110,24 +110,24 @@ function StepLog({ run }: { run: Run }): ReactElement {
   const { runs } = useServices();
   const steps = useObservable(() => runs.observeSteps(run.id), [runs, run.id]) ?? [];
   const scrollView = useRef<ScrollView>(null);
+  if (run.prompt) {
+    return (
+      <ScrollView key="prompt" style={styles.prompt}>
+        <RunPromptCard run={run} />
+      </ScrollView>
+    );
+  }
   return (
-    <View style={styles.log}>
+    <Card style={styles.log}>
       <ScrollView
         ref={scrollView}
         tabIndex={0}
-        aria-label="Steps"
         onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.logContent}
       >
-        {run.prompt ? (
-          <RunPromptCard run={run} />
-        ) : (
-          <Card style={styles.logContent}>
-            <StepTimeline steps={steps} isWaitingForUser={false} />
-          </Card>
-        )}
+        <StepTimeline steps={steps} isWaitingForUser={false} />
       </ScrollView>
-    </View>
+    </Card>
   );
 }
 
@@ -135,6 +135,7 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   host: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   page: { flex: 2, borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
-  log: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
-  logContent: { flexGrow: 1 },
+  prompt: { flexGrow: 0, maxHeight: '70%', borderRadius: RADIUS.card },
+  log: { flex: 1, padding: 0, overflow: 'hidden' },
+  logContent: { padding: SPACING.lg },
 });
