@@ -13,7 +13,7 @@ interface Profile {
   visitedOrigins: Set<string>;
 }
 
-const MOBILE_EMULATION = {
+export const MOBILE_EMULATION = {
   viewport: { width: 390, height: 664 },
   deviceScaleFactor: 2,
   isMobile: true,
