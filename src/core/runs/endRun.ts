@@ -20,11 +20,14 @@ export async function endRun(
   runId: string,
   endReason: EndReason | undefined,
 ): Promise<Run> {
-  const { chatId, pendingInstructions } = await store.getRun(runId);
-  await restoreDrafts(chats, chatId, pendingInstructions);
-  return store.updateRun(runId, (run) =>
-    transitionRun(run, { kind: 'end', endReason, endedAt: clock.getNow() }),
-  );
+  let unsentInstructions: Draft[] = [];
+  const endedRun = await store.updateRun(runId, (run) => {
+    // Read inside the write, because an instruction can arrive until the run has ended.
+    unsentInstructions = run.pendingInstructions;
+    return transitionRun(run, { kind: 'end', endReason, endedAt: clock.getNow() });
+  });
+  await restoreDrafts(chats, endedRun.chatId, unsentInstructions);
+  return endedRun;
 }
 
 /** Puts `drafts` before whatever the user has typed since. */
