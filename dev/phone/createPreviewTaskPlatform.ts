@@ -1,0 +1,19 @@
+import type { CalendarEvent } from '../../src/core/calendar/Calendar';
+import { createFakeHomePlatform, type FakeHomePlatform } from '../fakes/createFakeHomePlatform';
+import { createFakeTaskPlatform, type FakeTaskPlatform } from '../fakes/createFakeTaskPlatform';
+import { createPreviewPermission } from './createPreviewPermission';
+import { createStoredValue } from './createStoredValue';
+
+/** The capabilities of tasks and of the Home widgets. */
+export type PreviewTaskPlatform = FakeTaskPlatform & FakeHomePlatform;
+
+export function createPreviewTaskPlatform(): PreviewTaskPlatform {
+  return {
+    ...createFakeTaskPlatform(createPreviewPermission('notifications')),
+    ...createFakeHomePlatform({
+      calendarPermission: createPreviewPermission('calendar'),
+      locationPermission: createPreviewPermission('location'),
+      events$: createStoredValue<CalendarEvent[]>('calendarEvents', []),
+    }),
+  };
+}

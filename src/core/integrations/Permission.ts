@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied']);
+
+export type PermissionStatus = z.infer<typeof permissionStatusSchema>;
+
+/** A permission that the operating system grants. */
+export interface Permission {
+  getPermissionStatus(): Promise<PermissionStatus>;
+  /** Shows the system prompt, if the system still offers it. */
+  requestPermission(): Promise<PermissionStatus>;
+}
