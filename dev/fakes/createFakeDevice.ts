@@ -5,8 +5,10 @@ import { createFakeClock, type FakeClock } from './createFakeClock';
 import { createFakeFileStorage, type FakeFileStorage } from './createFakeFileStorage';
 import { createFakeKeychain, type FakeKeychain } from './createFakeKeychain';
 import { createFakeSystemUi, type FakeSystemUi } from './createFakeSystemUi';
+import { createFakeHomePlatform, type FakeHomePlatform } from './createFakeHomePlatform';
+import { createFakeTaskPlatform, type FakeTaskPlatform } from './createFakeTaskPlatform';
 
-export interface FakeDevice extends DevicePlatform {
+export interface FakeDevice extends FakeTaskPlatform, FakeHomePlatform, DevicePlatform {
   readonly clock: FakeClock;
   readonly keychain: FakeKeychain;
   readonly biometrics: FakeBiometrics;
@@ -39,6 +41,8 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
   const isActive$ = new BehaviorSubject(true);
 
   return {
+    ...createFakeTaskPlatform(),
+    ...createFakeHomePlatform(),
     operatingSystem: 'ios',
     locale: { languageTag: 'en-US', temperatureUnit: 'fahrenheit' },
     clock,

@@ -32,7 +32,7 @@ export async function createPageInspector(browser: Browser): Promise<PageInspect
     script: (request: ModelRequest) => script.createReply(request),
   });
   const platform = { ...createFakeDevice({ fetch }), sqlite: createNodeSqliteDriver(), browser };
-  const { providers, chats, runs, closeServices } = await createServices(platform);
+  const { auditLog, providers, chats, runs, closeServices } = await createServices(platform);
   const provider = await providers.saveProvider({ kind: 'gemini', apiKey: 'inspect' });
   await providers.testProvider(provider.id);
 
@@ -53,7 +53,7 @@ export async function createPageInspector(browser: Browser): Promise<PageInspect
       const snapshot = lastResult?.text ?? '';
       const hasFailed = lastResult?.isError && promptCount === 0;
       const error = hasFailed ? snapshot.split('\n')[0] : script.getError();
-      const price = error ? null : await readPagePrice();
+      const price = error ? null : await readPagePrice(platform, auditLog, request.url);
       return { snapshot, promptCount, price, durationMs, ...(error && { error }) };
     },
   };

@@ -1,10 +1,38 @@
+import type { AuditLog } from '../../src/core/audit/AuditLog';
+import { createPageOpener } from '../../src/core/browser/createPageOpener';
+import { createProfileIdResolver } from '../../src/core/browser/createProfileIdResolver';
+import { PageError } from '../../src/core/browser/driver/PageError';
+import { checkUrl } from '../../src/core/browser/policy/checkUrl';
+import { getCurrencyExponent } from '../../src/core/money/getCurrencyExponent';
+import { loadProductFacts } from '../../src/core/prices/loadProductFacts';
+import { rankPrices } from '../../src/core/prices/rankPrices';
+import { selectPrice } from '../../src/core/prices/selectPrice';
+import type { Platform } from '../../src/core/services/Platform';
+
 export interface InspectedPrice {
   /** A decimal such as `39.00`. */
   amount: string;
   currency: string;
 }
 
-/** Returns what a price check reads without a model. The app has no price reader, so it is null. */
-export async function readPagePrice(): Promise<InspectedPrice | null> {
-  return null;
+/** Loads `url` as a price check does, and returns what it reads without a model. */
+export async function readPagePrice(
+  platform: Pick<Platform, 'browser' | 'clock' | 'cryptography'>,
+  auditLog: AuditLog,
+  url: string,
+): Promise<InspectedPrice | null> {
+  const urlCheck = checkUrl(url, [url]);
+  if (urlCheck.kind === 'refused') return null;
+  const getProfileId = createProfileIdResolver(platform.cryptography);
+  const pageOpener = createPageOpener({ platform, auditLog, getProfileId });
+  try {
+    const price = selectPrice(rankPrices(await loadProductFacts(pageOpener, urlCheck.url)));
+    if (!price) return null;
+    const { amountMinor, currency } = price.money;
+    const exponent = getCurrencyExponent(currency);
+    return { amount: (amountMinor / 10 ** exponent).toFixed(exponent), currency };
+  } catch (error) {
+    if (error instanceof PageError) return null;
+    throw error;
+  }
 }

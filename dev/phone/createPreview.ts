@@ -14,10 +14,13 @@ import { createPreviewSystemUi } from './createPreviewSystemUi';
 import { createStoredKeychain } from './createStoredKeychain';
 import { createStoredValue } from './createStoredValue';
 import { showSystemAlert } from './systemOverlays';
+import { withFakeWeather } from '../fakes/withFakeWeather';
+import { createPreviewTaskPlatform, type PreviewTaskPlatform } from './createPreviewTaskPlatform';
+import { PreviewTimePicker } from './PreviewTimePicker';
 
 /** The previewed phone: what the app receives, and the controls that the panel and tests use. */
 export interface Preview {
-  readonly platform: AppPlatform;
+  readonly platform: PreviewTaskPlatform & AppPlatform;
   readonly server: Bridge['server'];
   readonly biometrics: PreviewBiometrics;
   readonly display: PreviewDisplay;
@@ -53,7 +56,10 @@ export function createPreview(): Preview {
   const device = createFakeDevice({
     fetch: window.isLivePreview
       ? fetchThroughServer
-      : createScriptedProviderFetch({ chunkDelayMs: REPLY_CHUNK_DELAY_MS }),
+      : withFakeWeather(
+          createScriptedProviderFetch({ chunkDelayMs: REPLY_CHUNK_DELAY_MS }),
+          (): number => device.clock.getNow(),
+        ),
   });
   const biometrics = createPreviewBiometrics();
 
@@ -69,13 +75,14 @@ export function createPreview(): Preview {
   return {
     platform: {
       ...device,
+      ...createPreviewTaskPlatform(),
       biometrics,
       keychain: createStoredKeychain(),
       systemUi: createPreviewSystemUi(device.systemUi),
       fileStorage: createRemoteFileStorage(bridge, deviceId),
       sqlite: createRemoteSqliteDriver(bridge),
       browser: createRemoteBrowser(bridge),
-      views: { BrowserView: createBrowserView(bridge) },
+      views: { BrowserView: createBrowserView(bridge), TimePicker: PreviewTimePicker },
     },
     server: bridge.server,
     biometrics,

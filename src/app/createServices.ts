@@ -9,6 +9,12 @@ import { createRunService } from '../core/runs/createRunService';
 import type { Platform } from '../core/services/Platform';
 import type { Services } from '../core/services/Services';
 import { createSettingsService } from '../core/settings/createSettingsService';
+import { createPageOpener } from '../core/browser/createPageOpener';
+import { createProfileIdResolver } from '../core/browser/createProfileIdResolver';
+import { createHomeServices } from '../core/home/createHomeServices';
+import type { RunService } from '../core/runs/RunService';
+import { createTaskServices } from '../core/tasks/createTaskServices';
+import { createTaskTool } from '../core/tasks/createTaskTool';
 
 /** The composition root. It imports no React Native module, so that Node can run it. */
 export async function createServices(
@@ -22,7 +28,8 @@ export async function createServices(
   const base = { platform, database, settings, auditLog };
   const { providers, models } = createModelServices({ ...base, modelBackend });
   const chats = createChatService({ database, fileStorage, clock, cryptography });
-  const runs = await createRunService({
+  const browserTools = createBrowserTools(base);
+  const runs: RunService = await createRunService({
     database,
     chats,
     models,
@@ -30,11 +37,25 @@ export async function createServices(
     clock,
     cryptography,
     biometrics,
-    toolSources: [createBrowserTools(base)],
+    toolSources: [browserTools, async () => [createTaskTool({ tasks, locale: platform.locale })]],
     toolInstructions: BROWSER_INSTRUCTIONS,
+  });
+  const pageOpener = createPageOpener({
+    ...base,
+    getProfileId: createProfileIdResolver(cryptography),
+  });
+  const { tasks, notifications } = createTaskServices({
+    ...base,
+    models,
+    runs,
+    browserTools,
+    pageOpener,
   });
 
   return {
+    ...createHomeServices({ ...base, runs, tasks }),
+    tasks,
+    notifications,
     device: platform,
     settings,
     auditLog,
@@ -43,6 +64,7 @@ export async function createServices(
     chats,
     runs,
     async closeServices() {
+      await tasks.stopScheduler();
       await runs.stopAllRuns();
       await database.close();
     },

@@ -18,5 +18,6 @@ export function startApp(platform: AppPlatform): void {
     return pendingServices;
   }
 
+  platform.backgroundScheduler.setHandler(async () => (await loadServices()).tasks.runDueChecks());
   registerRootComponent(() => <App loadServices={loadServices} views={platform.views} />);
 }

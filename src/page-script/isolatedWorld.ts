@@ -9,6 +9,7 @@ import { linkFrames } from './dom/frames';
 import { observePageActivity, waitForChange, waitForPageIdle } from './idle/pageActivity';
 import { POLICY_HANDLERS } from './policy/policyHandlers';
 import { readDocument } from './snapshot/readDocument';
+import { readProduct } from './price/readProduct';
 
 /** Provided by the engine, in the isolated world only. */
 declare const agentChannel: {
@@ -18,6 +19,7 @@ declare const agentChannel: {
 
 const HANDLERS: CommandHandlers = {
   readDocument,
+  readProduct,
   performAction,
   waitForPageIdle,
   waitForChange,

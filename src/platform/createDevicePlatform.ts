@@ -14,8 +14,11 @@ import { createKeychain } from './createKeychain';
 import { createSqliteDriver } from './createSqliteDriver';
 import { createSystemUi } from './createSystemUi';
 import { getDeviceLocale } from './getDeviceLocale';
+import { createHomePlatform } from './home/createHomePlatform';
+import { createTaskPlatform } from './tasks/createTaskPlatform';
+import { TimePicker } from './tasks/TimePicker';
 
-const views = { BrowserView };
+const views = { TimePicker, BrowserView };
 
 export function createDevicePlatform(): Platform & { views: typeof views } {
   const cryptography = createCryptography();
@@ -34,6 +37,8 @@ export function createDevicePlatform(): Platform & { views: typeof views } {
     fetch: expoFetch as typeof fetch,
     sqlite: createSqliteDriver(),
     browser: createDeviceBrowser({ nativeModule: agentBrowserModule, cryptography }),
+    ...createTaskPlatform(),
+    ...createHomePlatform(),
     views,
   };
 }

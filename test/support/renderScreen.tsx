@@ -30,7 +30,7 @@ export async function renderScreen(services: TestServices, route?: Route): Promi
   render(
     <App
       loadServices={async () => services}
-      views={{ BrowserView: () => <View /> }}
+      views={{ BrowserView: () => <View />, TimePicker: () => <View /> }}
       initialState={
         route && { routes: route.name === 'Tabs' ? [route] : [{ name: 'Tabs' }, route] }
       }

@@ -1,5 +1,6 @@
 import type { ActionOutcome, PageAction } from './actionProtocol';
 import type { PolicyCommands } from './policy/policyProtocol';
+import type { ProductCommands } from './productProtocol';
 
 /** The part of the page that holds an item. It decides the item's share of the token limit. */
 export type PageRegion = 'dialog' | 'alert' | 'form' | 'main' | 'other' | 'navigation';
@@ -46,7 +47,7 @@ export interface DocumentContent {
 export type IdleStatus = 'idle' | 'busy' | 'navigating';
 
 /** Every command of the page script. Commands are data; no code is sent to a page. */
-export interface PageCommands extends PolicyCommands {
+export interface PageCommands extends ProductCommands, PolicyCommands {
   readDocument: { input: null; output: DocumentContent };
   performAction: { input: PageAction; output: ActionOutcome };
   waitForPageIdle: { input: { timeoutMs: number }; output: IdleStatus };

@@ -5,6 +5,7 @@ import { providerCollection } from '../providers/providerCollection';
 import { runCollection } from '../runs/runCollection';
 import { runStepCollection } from '../runs/runStepCollection';
 import { settingCollection } from '../settings/settingCollection';
+import { taskCollections } from '../tasks/taskCollections';
 
 /** RxDB's free build allows 13 open collections in one process. */
 export const collectionDefinitions = {
@@ -15,4 +16,5 @@ export const collectionDefinitions = {
   run_steps: runStepCollection,
   runs: runCollection,
   settings: settingCollection,
+  ...taskCollections,
 };

@@ -1,9 +1,11 @@
 import type { Browser } from '../browser/Browser';
 import type { SqliteDriver } from '../database/SqliteDriver';
 import type { DevicePlatform } from '../device/DevicePlatform';
+import type { HomePlatform } from '../home/HomeService';
+import type { TaskPlatform } from '../tasks/TaskService';
 
 /** Everything outside the process. Only an entry point chooses the implementations. */
-export interface Platform extends DevicePlatform {
+export interface Platform extends TaskPlatform, HomePlatform, DevicePlatform {
   readonly sqlite: SqliteDriver;
   readonly browser: Browser;
 }

@@ -5,9 +5,11 @@ import type { ModelService } from '../models/ModelService';
 import type { ProviderService } from '../providers/ProviderService';
 import type { RunService } from '../runs/RunService';
 import type { SettingsService } from '../settings/SettingsService';
+import type { HomeServices } from '../home/HomeService';
+import type { TaskServices } from '../tasks/TaskService';
 
 /** What screens may call. */
-export interface Services {
+export interface Services extends TaskServices, HomeServices {
   readonly device: Omit<DevicePlatform, 'fetch' | 'keychain'>;
   readonly settings: SettingsService;
   readonly auditLog: AuditLog;
