@@ -17,6 +17,8 @@ export const chatSchema = z.object({
   hasPrivateData: z.boolean(),
   /** Keys of the consents that the user gave for this chat. */
   consentKeys: z.array(z.string()),
+  /** True while the user can still undo the chat's deletion. */
+  isPendingDeletion: z.boolean().optional(),
   createdAt: z.number().int().min(0).max(1e14),
   updatedAt: z.number().int().min(0).max(1e14),
 });

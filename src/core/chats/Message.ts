@@ -62,6 +62,8 @@ export const tokenUsageSchema = z.object({
   /** Includes `cachedInputTokens`. */
   inputTokens: z.number().int(),
   cachedInputTokens: z.number().int(),
+  /** The part of `inputTokens` that the provider wrote to its cache. */
+  cacheWriteTokens: z.number().int().optional(),
   outputTokens: z.number().int(),
 });
 
@@ -81,6 +83,8 @@ export const messageSchema = z.object({
   costMicros: z.number().int().optional(),
   /** True when the reply was stopped or cut off. */
   isInterrupted: z.boolean().optional(),
+  /** The index terms of the text parts. */
+  searchText: z.string().optional(),
   createdAt: z.number().int().min(0).max(1e14),
 });
 

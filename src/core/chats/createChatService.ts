@@ -1,16 +1,18 @@
-import { map } from 'rxjs';
+import { map, startWith, switchMap } from 'rxjs';
 import type { Database } from '../database/Database';
 import { toRecord } from '../database/toRecord';
 import type { Clock } from '../device/Clock';
 import type { Cryptography, FileStorage } from '../device/DevicePlatform';
 import type { Chat } from './Chat';
 import type { ChatService } from './ChatService';
+import { createDeletionScheduler } from './createDeletionScheduler';
 import { createPreviewText } from './createPreviewText';
-import { deleteChatRecords } from './deleteChatRecords';
+import { createTitle } from './createTitle';
+import { deleteChatRecords, deleteOrphanedRecords } from './deleteChatRecords';
 import { getMessageText } from './getMessageText';
 import type { Message } from './Message';
-
-const TITLE_LENGTH = 60;
+import { searchChats } from './searchChats';
+import { toSearchText } from './searchText';
 
 interface Dependencies {
   database: Database;
@@ -21,14 +23,11 @@ interface Dependencies {
 
 export function createChatService(dependencies: Dependencies): ChatService {
   const { database, clock, cryptography } = dependencies;
-  const { chats, messages } = database;
+  const { chats } = database;
 
   async function modifyChat(chatId: string, modify: (chat: Chat) => Chat): Promise<void> {
     await (await chats.findOne(chatId).exec())?.incrementalModify(modify);
   }
-
-  const queryLatestMessages = (chatId: string, limit?: number): ReturnType<typeof messages.find> =>
-    messages.find({ selector: { chatId }, sort: [{ chatId: 'desc' }, { index: 'desc' }], limit });
 
   return {
     async createChat({ modelId = null, draft = { text: '', attachments: [] } } = {}) {
@@ -58,26 +57,68 @@ export function createChatService(dependencies: Dependencies): ChatService {
     observeChat: (chatId) => chats.findOne(chatId).$.pipe(map((chat) => chat && toRecord(chat))),
     observeChats: (limit) =>
       chats
-        .find({ sort: [{ updatedAt: 'desc' }], limit })
+        .find({
+          selector: { isPendingDeletion: { $ne: true } },
+          sort: [{ updatedAt: 'desc' }],
+          limit,
+        })
         .$.pipe(map((documents) => documents.map(toRecord))),
+    observeMatches: (query) =>
+      chats.eventBulks$.pipe(
+        startWith(null),
+        switchMap(() => searchChats(database, query)),
+      ),
+    ...createDeletionScheduler(dependencies),
+    ...createMessageMethods(dependencies, modifyChat),
+  };
+}
 
+function createMessageMethods(
+  dependencies: Dependencies,
+  modifyChat: (chatId: string, modify: (chat: Chat) => Chat) => Promise<void>,
+): Pick<
+  ChatService,
+  'appendMessage' | 'listMessages' | 'observeMessages' | 'deleteMessagesFrom' | 'rewindChat'
+> {
+  const { messages } = dependencies.database;
+  const queryLatestMessages = (chatId: string, limit?: number): ReturnType<typeof messages.find> =>
+    messages.find({ selector: { chatId }, sort: [{ chatId: 'desc' }, { index: 'desc' }], limit });
+  const listMessages = async (chatId: string): Promise<Message[]> =>
+    (await queryLatestMessages(chatId).exec()).map(toRecord).reverse();
+
+  async function deleteMessagesFrom(chatId: string, firstIndex: number): Promise<void> {
+    await messages.find({ selector: { chatId, index: { $gte: firstIndex } } }).remove();
+    const texts = (await listMessages(chatId)).map(getMessageText).filter(Boolean);
+    await modifyChat(chatId, (chat) => ({
+      ...chat,
+      previewText: createPreviewText(texts.at(-1) ?? ''),
+    }));
+  }
+
+  return {
     async appendMessage(newMessage) {
       const [lastMessage] = await queryLatestMessages(newMessage.chatId, 1).exec();
-      const index = lastMessage ? lastMessage.index + 1 : 0;
       const message = toRecord(
-        await messages.insert({ ...newMessage, index, createdAt: clock.getNow() }),
+        await messages.insert({
+          ...newMessage,
+          index: lastMessage ? lastMessage.index + 1 : 0,
+          searchText: toSearchText(getMessageText(newMessage)),
+          createdAt: dependencies.clock.getNow(),
+        }),
       );
       await modifyChat(message.chatId, (chat) => applyMessage(chat, message));
       return message;
     },
-    listMessages: async (chatId) =>
-      (await queryLatestMessages(chatId).exec()).map(toRecord).reverse(),
+    listMessages,
     observeMessages: (chatId, limit) =>
       queryLatestMessages(chatId, limit).$.pipe(
         map((documents) => documents.map(toRecord).reverse()),
       ),
-    async deleteMessagesFrom(chatId, firstIndex) {
-      await messages.find({ selector: { chatId, index: { $gte: firstIndex } } }).remove();
+    deleteMessagesFrom,
+    async rewindChat(chatId, firstIndex) {
+      const allMessages = await listMessages(chatId);
+      await deleteMessagesFrom(chatId, firstIndex);
+      await deleteOrphanedRecords(dependencies, allMessages, firstIndex);
     },
   };
 }
@@ -88,16 +129,7 @@ function applyMessage(chat: Chat, message: Message): Chat {
   return {
     ...chat,
     title: chat.title || createTitle(previewText || (attachmentName ?? '')),
-    previewText: previewText || chat.previewText,
+    previewText: previewText || chat.previewText || (attachmentName ?? ''),
     updatedAt: message.createdAt,
   };
-}
-
-function createTitle(text: string): string {
-  const characters = [...text];
-  if (characters.length <= TITLE_LENGTH) return text;
-  return `${characters
-    .slice(0, TITLE_LENGTH)
-    .join('')
-    .replace(/\s+\S*$/, '')}…`;
 }

@@ -1,9 +1,38 @@
 import type { Database } from '../database/Database';
 import type { FileStorage } from '../device/DevicePlatform';
+import type { Message } from './Message';
+
+interface Dependencies {
+  database: Database;
+  fileStorage: FileStorage;
+}
+
+async function deleteRun({ database, fileStorage }: Dependencies, runId: string): Promise<void> {
+  await fileStorage.deletePath(`screenshots/${runId}`);
+  await database.run_steps.find({ selector: { runId } }).remove();
+  await (await database.runs.findOne(runId).exec())?.incrementalRemove();
+}
+
+/** The message at `firstIndex` keeps its attachments, because it is about to be sent again. */
+export async function deleteOrphanedRecords(
+  dependencies: Dependencies,
+  messages: readonly Message[],
+  firstIndex: number,
+): Promise<void> {
+  const orphanedRunIds = new Set(messages.map(({ runId }) => runId));
+  for (const { index, runId, parts } of messages) {
+    if (index < firstIndex) orphanedRunIds.delete(runId);
+    if (index <= firstIndex) continue;
+    for (const part of parts) {
+      if (part.kind === 'attachment') await dependencies.fileStorage.deletePath(part.path);
+    }
+  }
+  for (const runId of orphanedRunIds) await deleteRun(dependencies, runId);
+}
 
 /** The chat record goes last, so that an interrupted deletion stays visible and can be repeated. */
 export async function deleteChatRecords(
-  { database, fileStorage }: { database: Database; fileStorage: FileStorage },
+  { database, fileStorage }: Dependencies,
   chatId: string,
 ): Promise<void> {
   const chat = await database.chats.findOne(chatId).exec();
@@ -15,9 +44,7 @@ export async function deleteChatRecords(
     await fileStorage.deletePath(path);
   }
   for (const run of await database.runs.find({ selector: { chatId } }).exec()) {
-    await fileStorage.deletePath(`screenshots/${run.id}`);
-    await database.run_steps.find({ selector: { runId: run.id } }).remove();
-    await run.incrementalRemove();
+    await deleteRun({ database, fileStorage }, run.id);
   }
   await messageQuery.remove();
   await chat.incrementalRemove();

@@ -1,6 +1,7 @@
 import { auditEventCollection } from '../audit/auditEventCollection';
 import { chatCollection } from '../chats/chatCollection';
 import { messageCollection } from '../chats/messageCollection';
+import { toolServerCollection } from '../mcp/toolServerCollection';
 import { providerCollection } from '../providers/providerCollection';
 import { runCollection } from '../runs/runCollection';
 import { runStepCollection } from '../runs/runStepCollection';
@@ -13,6 +14,7 @@ export const collectionDefinitions = {
   chats: chatCollection,
   messages: messageCollection,
   providers: providerCollection,
+  tool_servers: toolServerCollection,
   run_steps: runStepCollection,
   runs: runCollection,
   settings: settingCollection,

@@ -1,7 +1,9 @@
 import type { Cryptography } from '../device/DevicePlatform';
 import { collectionDefinitions } from './collectionDefinitions';
+import { createFullTextIndex } from './createFullTextIndex';
 import type { Database } from './Database';
 import { openCollections } from './openCollections';
+import { getTableName } from './querySql';
 import type { SqliteDriver } from './SqliteDriver';
 
 export const DATABASE_FILE_NAME = 'agent.db';
@@ -12,5 +14,16 @@ export async function openDatabase(dependencies: {
   cryptography: Cryptography;
 }): Promise<Database> {
   const connection = await dependencies.sqlite.openConnection(DATABASE_FILE_NAME);
-  return openCollections(collectionDefinitions, connection, dependencies.cryptography);
+  const database = await openCollections(
+    collectionDefinitions,
+    connection,
+    dependencies.cryptography,
+  );
+  try {
+    await createFullTextIndex(database, getTableName(database.messages));
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
 }

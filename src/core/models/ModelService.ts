@@ -1,5 +1,6 @@
 import type { Observable } from 'rxjs';
 import type { ModelClient } from './ModelClient';
+import type { ModelPrice } from './ProviderModel';
 
 /** A model of a connected provider. */
 export interface AvailableModel {
@@ -14,6 +15,10 @@ export interface AvailableModel {
   canReadImages: boolean;
   canReadPdf: boolean;
   contextTokenLimit: number;
+  /** Absent when the price is unknown. */
+  price?: ModelPrice;
+  /** True when the model needs no internet connection. */
+  isAvailableOffline?: boolean;
 }
 
 export interface ModelService {

@@ -128,12 +128,16 @@ async function writeDocuments<Entity>(
   if (deletedIds.length > 0) await connection.executeScript(TRUNCATE_JOURNAL_SQL);
 }
 
+export function formatTableName(collectionName: string, version: number): string {
+  return `${collectionName}_v${version}`;
+}
+
 export function createDocumentTable<Entity>(
   connection: SqliteConnection,
   collectionName: string,
   schema: RxJsonSchema<RxDocumentData<Entity>>,
 ): DocumentTable<Entity> {
-  const name = `${collectionName}_v${schema.version}`;
+  const name = formatTableName(collectionName, schema.version);
   const primaryPath = getPrimaryFieldOfPrimaryKey(schema.primaryKey);
   const table: Table<Entity> = { connection, name, schema, primaryPath };
   const getDocumentId = (document: RxDocumentData<Entity>): string => String(document[primaryPath]);

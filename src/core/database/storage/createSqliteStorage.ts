@@ -4,7 +4,8 @@ import type { SqliteConnection } from '../SqliteDriver';
 import { createDocumentTable, TRUNCATE_JOURNAL_SQL } from './createDocumentTable';
 import { createStorageInstance } from './createStorageInstance';
 
-export interface SqliteStorage extends RxStorage<object, object> {
+export interface SqliteStorage
+  extends RxStorage<object, object>, Pick<SqliteConnection, 'executeScript' | 'queryRows'> {
   configureConnection(): Promise<void>;
   /** Runs by itself when the last storage instance closes. Further calls do nothing. */
   closeConnection(): Promise<void>;
@@ -39,6 +40,8 @@ export function createSqliteStorage(connection: SqliteConnection): SqliteStorage
     name: 'indexed-sqlite',
     rxdbVersion: RXDB_VERSION,
     closeConnection,
+    executeScript: (sql) => enqueue(() => connection.executeScript(sql)),
+    queryRows: (sql, parameters) => enqueue(() => connection.queryRows(sql, parameters)),
     configureConnection: () => enqueue(() => connection.executeScript(CONFIGURATION_SQL)),
     async createStorageInstance(parameters) {
       const table = createDocumentTable(connection, parameters.collectionName, parameters.schema);
