@@ -1,8 +1,11 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from '../../ui/IconButton';
 import { LargeHeader } from '../../ui/LargeHeader';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useDateFormatter } from '../services/useDateFormatter';
 import { useNow } from '../services/useNow';
 import { HomeBody } from './HomeBody';
@@ -14,13 +17,24 @@ function getGreeting(hour: number): string {
 }
 
 export function HomeScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const now = useNow();
   const { formatLongDate, toDateTime } = useDateFormatter();
   return (
     <Screen
       layout="fixed"
       header={
-        <LargeHeader overline={formatLongDate(now)} title={getGreeting(toDateTime(now).hour)} />
+        <LargeHeader
+          overline={formatLongDate(now)}
+          title={getGreeting(toDateTime(now).hour)}
+          trailing={
+            <IconButton
+              icon={SlidersHorizontal}
+              label="Edit Home"
+              onPress={() => navigation.navigate('HomeEdit')}
+            />
+          }
+        />
       }
       footer={<HomeComposer />}
     >
