@@ -21,7 +21,7 @@ export interface ScriptedTurn {
 /** One job of the scripted model. It keeps no state: each reply follows from the turn alone. */
 export interface Scenario {
   /** A request that the user can type, listed in the fallback reply. */
-  exampleRequest: string;
+  exampleRequest?: string;
   isMatch(userText: string): boolean;
   createReply(turn: ScriptedTurn): ReplyPart[];
 }

@@ -18,7 +18,9 @@ export function createScriptedReply(request: ModelRequest): ReplyPart[] {
       request,
     });
   }
-  const examples = SCENARIOS.map(({ exampleRequest }) => `- ${exampleRequest}`).join('\n');
+  const examples = SCENARIOS.flatMap(({ exampleRequest }) =>
+    exampleRequest ? `- ${exampleRequest}` : [],
+  ).join('\n');
   return [
     buildText(
       `I’m the preview’s **scripted model**, so I can’t answer that. Here is what I can do:\n\n${examples}\n\nTo use a real model, start the preview with \`npm run dev -- --live\`.`,

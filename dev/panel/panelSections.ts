@@ -5,6 +5,9 @@ import { ClockSection } from './sections/ClockSection';
 import { DataSection } from './sections/DataSection';
 import { DisplaySection } from './sections/DisplaySection';
 import { NetworkSection } from './sections/NetworkSection';
+import { NotificationsSection } from './sections/NotificationsSection';
+import { PermissionsSection } from './sections/PermissionsSection';
+import { WatchedSitesSection } from './sections/WatchedSitesSection';
 
 export const PANEL_SECTIONS: Record<string, ComponentType<PanelSectionProps>> = {
   Data: DataSection,
@@ -12,4 +15,7 @@ export const PANEL_SECTIONS: Record<string, ComponentType<PanelSectionProps>> = 
   Network: NetworkSection,
   Biometrics: BiometricsSection,
   Clock: ClockSection,
+  'Watched sites': WatchedSitesSection,
+  Notifications: NotificationsSection,
+  Permissions: PermissionsSection,
 };

@@ -1,8 +1,12 @@
 import type { DemoSite } from './DemoSite';
 import { createRestaurantSite } from './restaurant/createRestaurantSite';
+import { createCampsiteSite } from './createCampsiteSite';
+import { createShopSite } from './shop/createShopSite';
 
 const SITE_FACTORIES = {
   restaurant: createRestaurantSite,
+  shop: createShopSite,
+  campsite: createCampsiteSite,
 } satisfies Record<string, () => DemoSite>;
 
 export type DemoSitesByName = {

@@ -1,5 +1,6 @@
 import type { Scenario } from '../Scenario';
 import { bookTableScenario } from './bookTableScenario';
+import { TASK_SCENARIOS } from './taskScenarios';
 
 /** The first scenario that matches the user's message answers it. */
-export const SCENARIOS: readonly Scenario[] = [bookTableScenario];
+export const SCENARIOS: readonly Scenario[] = [bookTableScenario, ...TASK_SCENARIOS];

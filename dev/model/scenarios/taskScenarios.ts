@@ -64,7 +64,6 @@ const watchCampsiteScenario: Scenario = {
 
 /** Answers the app's own requests during a check, which the user cannot type. */
 const scheduledCheckScenario: Scenario = {
-  exampleRequest: '',
   isMatch: (userText) => /^(This is a scheduled check|Which bracketed amount)/.test(userText),
   createReply({ userText, toolCalls, tools }) {
     if (toolCalls.some(({ toolName }) => toolName.startsWith('report_')))

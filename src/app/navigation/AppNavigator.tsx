@@ -9,6 +9,7 @@ import { useSetting } from '../../screens/services/useSetting';
 import { useTheme } from '../../ui/theme';
 import { stackScreens } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
+import { NotificationTapHandler } from '../../screens/navigation/NotificationTapHandler';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -49,6 +50,7 @@ export function AppNavigator({
         ))}
       </Stack.Navigator>
       <RunPromptPresenter />
+      <NotificationTapHandler />
     </NavigationContainer>
   );
 }

@@ -5,6 +5,8 @@ import { onboardingScreens } from '../../screens/onboarding/onboardingScreens';
 import { profileScreens } from '../../screens/profile/profileScreens';
 import { providerScreens } from '../../screens/providers/providerScreens';
 import { runScreens } from '../../screens/runs/runScreens';
+import { homeScreens } from '../../screens/home/homeScreens';
+import { taskScreens } from '../../screens/tasks/taskScreens';
 
 /** One entry per area. */
 export const stackScreens: readonly ScreenDefinition[] = [
@@ -14,4 +16,6 @@ export const stackScreens: readonly ScreenDefinition[] = [
   ...profileScreens,
   ...providerScreens,
   ...runScreens,
+  ...taskScreens,
+  ...homeScreens,
 ];
