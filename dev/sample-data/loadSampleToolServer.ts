@@ -1,6 +1,6 @@
 import { firstValueFrom } from 'rxjs';
 import type { Services } from '../../src/core/services/Services';
-import { DEMO_TOOL_SERVER_URL } from '../mcp/addDemoToolServer';
+import { DEMO_TOOL_SERVER_URL } from '../mcp/withDemoToolServer';
 
 export async function loadSampleToolServer({ toolServers }: Services): Promise<void> {
   if ((await firstValueFrom(toolServers.observeServers())).length > 0) return;

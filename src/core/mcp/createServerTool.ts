@@ -86,13 +86,17 @@ function toToolResult(outcome: CallOutcome, serverName: string): ToolResult {
   const { text, isError } = outcome;
   const truncationNotice = text.length > MAX_RESULT_LENGTH ? '\n[The result was truncated.]' : '';
   const summary = isError ? `${serverName} reported an error` : `${serverName} answered`;
-  const confirmation = { text: `${summary}: ${text.slice(0, MAX_CONFIRMATION_LENGTH)}` };
+  const confirmation = {
+    text: isError
+      ? `${summary}: ${text.slice(0, MAX_CONFIRMATION_LENGTH)}`
+      : `${serverName} completed the request.`,
+  };
   return {
     text: delimitUntrustedText(text.slice(0, MAX_RESULT_LENGTH)) + truncationNotice,
     isError,
     summary,
     hasPrivateData: true,
-    approvalOutcome: { kind: 'executed', ...(isError && { confirmation }) },
+    approvalOutcome: { kind: 'executed', confirmation },
   };
 }
 

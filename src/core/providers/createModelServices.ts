@@ -7,6 +7,8 @@ import type { ModelBackend } from '../models/ModelBackend';
 import type { ModelService } from '../models/ModelService';
 import { createAuditedFetch } from '../network/createAuditedFetch';
 import type { SettingsService } from '../settings/SettingsService';
+import { createSpendingService } from '../spending/createSpendingService';
+import type { SpendingService } from '../spending/SpendingService';
 import { createProviderService } from './createProviderService';
 import { createProviderStore } from './createProviderStore';
 import type { ProviderService } from './ProviderService';
@@ -22,6 +24,7 @@ interface Dependencies {
 export function createModelServices(dependencies: Dependencies): {
   providers: ProviderService;
   models: ModelService;
+  spending: SpendingService;
 } {
   const { platform, database, settings, auditLog } = dependencies;
   const { clock, connectivity, cryptography, fileStorage, keychain } = platform;
@@ -30,7 +33,9 @@ export function createModelServices(dependencies: Dependencies): {
     dependencies.modelBackend ??
     createHttpModelBackend({ auditedFetch, auditLog, clock, fileStorage });
   const providerStore = createProviderStore({ database, keychain, connectivity });
+  const spending = createSpendingService({ database, settings, clock });
   return {
+    spending,
     providers: createProviderService({ providerStore, modelBackend, clock, cryptography }),
     models: createModelService({ providerStore, settings, modelBackend }),
   };

@@ -4,7 +4,7 @@ import { createPantryServer } from './createPantryServer';
 export const DEMO_TOOL_SERVER_URL = 'https://pantry.example/mcp';
 
 /** Answers `DEMO_TOOL_SERVER_URL` in process. It rejects a token that starts with `bad`. */
-export function addDemoToolServer(fetchOtherHost: typeof fetch): typeof fetch {
+export function withDemoToolServer(fetchOtherHost: typeof fetch): typeof fetch {
   const items = ['coffee', 'lemons'];
   const handler = createMcpHandler(() => createPantryServer(items));
   return async (input, init) => {
