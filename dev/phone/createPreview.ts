@@ -17,6 +17,7 @@ import { showSystemAlert } from './systemOverlays';
 import { withFakeWeather } from '../fakes/withFakeWeather';
 import { createPreviewTaskPlatform, type PreviewTaskPlatform } from './createPreviewTaskPlatform';
 import { PreviewTimePicker } from './PreviewTimePicker';
+import { withDemoToolServer } from '../mcp/withDemoToolServer';
 
 /** The previewed phone: what the app receives, and the controls that the panel and tests use. */
 export interface Preview {
@@ -57,7 +58,7 @@ export function createPreview(): Preview {
     fetch: window.isLivePreview
       ? fetchThroughServer
       : withFakeWeather(
-          createScriptedProviderFetch({ chunkDelayMs: REPLY_CHUNK_DELAY_MS }),
+          withDemoToolServer(createScriptedProviderFetch({ chunkDelayMs: REPLY_CHUNK_DELAY_MS })),
           (): number => device.clock.getNow(),
         ),
   });

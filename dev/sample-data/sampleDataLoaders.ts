@@ -4,11 +4,13 @@ import { loadSampleChats } from './loadSampleChats';
 import { loadSampleProfile } from './loadSampleProfile';
 import { loadSampleProvider } from './loadSampleProvider';
 import { loadSampleHome } from './loadSampleHome';
+import { loadSampleToolServer } from './loadSampleToolServer';
 
 /** Run in order. Each one leaves existing data as it is. */
 export const SAMPLE_DATA_LOADERS: ((services: Services, preview: Preview) => Promise<void>)[] = [
   loadSampleProvider,
   loadSampleProfile,
   loadSampleChats,
+  loadSampleToolServer,
   loadSampleHome,
 ];

@@ -15,6 +15,7 @@ import { createHomeServices } from '../core/home/createHomeServices';
 import type { RunService } from '../core/runs/RunService';
 import { createTaskServices } from '../core/tasks/createTaskServices';
 import { createTaskTool } from '../core/tasks/createTaskTool';
+import { createToolServerService } from '../core/mcp/createToolServerService';
 
 /** The composition root. It imports no React Native module, so that Node can run it. */
 export async function createServices(
@@ -26,8 +27,10 @@ export async function createServices(
   const settings = createSettingsService({ database });
   const auditLog = createAuditLog({ database, clock, cryptography });
   const base = { platform, database, settings, auditLog };
-  const { providers, models } = createModelServices({ ...base, modelBackend });
+  const { providers, models, spending } = createModelServices({ ...base, modelBackend });
   const chats = createChatService({ database, fileStorage, clock, cryptography });
+  await chats.completePendingDeletions();
+  const toolServers = createToolServerService(base);
   const browserTools = createBrowserTools(base);
   const runs: RunService = await createRunService({
     database,
@@ -37,7 +40,11 @@ export async function createServices(
     clock,
     cryptography,
     biometrics,
-    toolSources: [browserTools, async () => [createTaskTool({ tasks, locale: platform.locale })]],
+    toolSources: [
+      browserTools,
+      async () => [createTaskTool({ tasks, locale: platform.locale })],
+      toolServers.loadTools,
+    ],
     toolInstructions: BROWSER_INSTRUCTIONS,
   });
   const pageOpener = createPageOpener({
@@ -60,12 +67,15 @@ export async function createServices(
     settings,
     auditLog,
     providers,
+    spending,
+    toolServers,
     models,
     chats,
     runs,
     async closeServices() {
       await tasks.stopScheduler();
       await runs.stopAllRuns();
+      await toolServers.closeConnections();
       await database.close();
     },
   };

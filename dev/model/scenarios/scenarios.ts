@@ -1,6 +1,11 @@
 import type { Scenario } from '../Scenario';
 import { bookTableScenario } from './bookTableScenario';
 import { TASK_SCENARIOS } from './taskScenarios';
+import { shoppingListScenario } from './shoppingListScenario';
 
 /** The first scenario that matches the user's message answers it. */
-export const SCENARIOS: readonly Scenario[] = [bookTableScenario, ...TASK_SCENARIOS];
+export const SCENARIOS: readonly Scenario[] = [
+  shoppingListScenario,
+  bookTableScenario,
+  ...TASK_SCENARIOS,
+];

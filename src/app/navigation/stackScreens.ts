@@ -7,6 +7,8 @@ import { providerScreens } from '../../screens/providers/providerScreens';
 import { runScreens } from '../../screens/runs/runScreens';
 import { homeScreens } from '../../screens/home/homeScreens';
 import { taskScreens } from '../../screens/tasks/taskScreens';
+import { toolServerScreens } from '../../screens/mcp/toolServerScreens';
+import { spendingScreens } from '../../screens/spending/spendingScreens';
 
 /** One entry per area. */
 export const stackScreens: readonly ScreenDefinition[] = [
@@ -16,6 +18,8 @@ export const stackScreens: readonly ScreenDefinition[] = [
   ...profileScreens,
   ...providerScreens,
   ...runScreens,
+  ...spendingScreens,
+  ...toolServerScreens,
   ...taskScreens,
   ...homeScreens,
 ];

@@ -7,6 +7,8 @@ import type { RunService } from '../runs/RunService';
 import type { SettingsService } from '../settings/SettingsService';
 import type { HomeServices } from '../home/HomeService';
 import type { TaskServices } from '../tasks/TaskService';
+import type { ToolServerService } from '../mcp/ToolServerService';
+import type { SpendingService } from '../spending/SpendingService';
 
 /** What screens may call. */
 export interface Services extends TaskServices, HomeServices {
@@ -15,6 +17,8 @@ export interface Services extends TaskServices, HomeServices {
   readonly auditLog: AuditLog;
   readonly providers: ProviderService;
   readonly models: ModelService;
+  readonly spending: SpendingService;
+  readonly toolServers: ToolServerService;
   readonly chats: ChatService;
   readonly runs: RunService;
   /** Stops active runs and closes the database. */

@@ -5,6 +5,8 @@ import { Screen } from '../../ui/Screen';
 import { DefaultModelRow } from '../models/DefaultModelRow';
 import { UserProfileRow } from '../profile/UserProfileRow';
 import { ProvidersRow } from '../providers/ProvidersRow';
+import { ToolServersRow } from '../mcp/ToolServersRow';
+import { SpendingRow } from '../spending/SpendingRow';
 
 /** Each row belongs to its area and reads its own data. */
 export function SettingsScreen(): ReactElement {
@@ -16,6 +18,8 @@ export function SettingsScreen(): ReactElement {
       <ListGroup footer="No account, no analytics, no ads. Your chats are stored on this phone.">
         <ProvidersRow />
         <DefaultModelRow />
+        <SpendingRow />
+        <ToolServersRow />
       </ListGroup>
     </Screen>
   );
