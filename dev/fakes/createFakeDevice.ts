@@ -7,8 +7,10 @@ import { createFakeKeychain, type FakeKeychain } from './createFakeKeychain';
 import { createFakeSystemUi, type FakeSystemUi } from './createFakeSystemUi';
 import { createFakeHomePlatform, type FakeHomePlatform } from './createFakeHomePlatform';
 import { createFakeTaskPlatform, type FakeTaskPlatform } from './createFakeTaskPlatform';
+import { createFakeFilePlatform, type FakeFilePlatform } from './createFakeFilePlatform';
 
-export interface FakeDevice extends FakeTaskPlatform, FakeHomePlatform, DevicePlatform {
+export interface FakeDevice
+  extends FakeFilePlatform, FakeTaskPlatform, FakeHomePlatform, DevicePlatform {
   readonly clock: FakeClock;
   readonly keychain: FakeKeychain;
   readonly biometrics: FakeBiometrics;
@@ -43,6 +45,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
   return {
     ...createFakeTaskPlatform(),
     ...createFakeHomePlatform(),
+    ...createFakeFilePlatform(),
     operatingSystem: 'ios',
     locale: { languageTag: 'en-US', temperatureUnit: 'fahrenheit' },
     clock,

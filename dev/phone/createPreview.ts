@@ -18,6 +18,7 @@ import { withFakeWeather } from '../fakes/withFakeWeather';
 import { createPreviewTaskPlatform, type PreviewTaskPlatform } from './createPreviewTaskPlatform';
 import { PreviewTimePicker } from './PreviewTimePicker';
 import { withDemoToolServer } from '../mcp/withDemoToolServer';
+import { createPreviewFilePlatform } from './createPreviewFilePlatform';
 
 /** The previewed phone: what the app receives, and the controls that the panel and tests use. */
 export interface Preview {
@@ -82,6 +83,7 @@ export function createPreview(): Preview {
       systemUi: createPreviewSystemUi(device.systemUi),
       fileStorage: createRemoteFileStorage(bridge, deviceId),
       sqlite: createRemoteSqliteDriver(bridge),
+      ...createPreviewFilePlatform(bridge.server.printPdf),
       browser: createRemoteBrowser(bridge),
       views: { BrowserView: createBrowserView(bridge), TimePicker: PreviewTimePicker },
     },

@@ -5,12 +5,14 @@ import { loadSampleProfile } from './loadSampleProfile';
 import { loadSampleProvider } from './loadSampleProvider';
 import { loadSampleHome } from './loadSampleHome';
 import { loadSampleToolServer } from './loadSampleToolServer';
+import { loadSampleFiles } from './loadSampleFiles';
 
 /** Run in order. Each one leaves existing data as it is. */
 export const SAMPLE_DATA_LOADERS: ((services: Services, preview: Preview) => Promise<void>)[] = [
   loadSampleProvider,
   loadSampleProfile,
   loadSampleChats,
+  loadSampleFiles,
   loadSampleToolServer,
   loadSampleHome,
 ];

@@ -4,6 +4,7 @@ import type { SqliteConnection } from '../../src/core/database/SqliteDriver';
 import type { BridgeEvent } from '../bridge/bridgeMessages';
 import type { ChromiumSession } from '../browser/openChromiumSession';
 import type { VirtualDevice } from './startVirtualDevice';
+import { printPdfWithChromium } from '../documents/printPdfWithChromium';
 
 interface SqliteApi {
   readonly connections: Record<string, SqliteConnection>;
@@ -28,6 +29,7 @@ export interface DeviceServerApi extends Pick<
 > {
   readonly sqlite: SqliteApi;
   readonly browser: BrowserApi;
+  printPdf: typeof printPdfWithChromium;
   /** Closes the page's connections and sessions, as the end of the app's process would. */
   releaseResources(): Promise<void>;
 }
@@ -98,6 +100,7 @@ export function createDeviceServerApi(
   return {
     sqlite,
     browser,
+    printPdf: printPdfWithChromium,
     fileStorage: device.fileStorage,
     demoSites: device.demoSites,
     setOnline: device.setOnline,

@@ -16,6 +16,8 @@ import type { RunService } from '../core/runs/RunService';
 import { createTaskServices } from '../core/tasks/createTaskServices';
 import { createTaskTool } from '../core/tasks/createTaskTool';
 import { createToolServerService } from '../core/mcp/createToolServerService';
+import { createDocumentTools } from '../core/documents/createDocumentTools';
+import { createFileServices } from '../core/files/createFileServices';
 
 /** The composition root. It imports no React Native module, so that Node can run it. */
 export async function createServices(
@@ -31,6 +33,7 @@ export async function createServices(
   const chats = createChatService({ database, fileStorage, clock, cryptography });
   await chats.completePendingDeletions();
   const toolServers = createToolServerService(base);
+  const { files, attachments } = createFileServices(base);
   const browserTools = createBrowserTools(base);
   const runs: RunService = await createRunService({
     database,
@@ -43,6 +46,7 @@ export async function createServices(
     toolSources: [
       browserTools,
       async () => [createTaskTool({ tasks, locale: platform.locale })],
+      createDocumentTools(files),
       toolServers.loadTools,
     ],
     toolInstructions: BROWSER_INSTRUCTIONS,
@@ -63,6 +67,8 @@ export async function createServices(
     ...createHomeServices({ ...base, runs, tasks }),
     tasks,
     notifications,
+    files,
+    attachments,
     device: platform,
     settings,
     auditLog,

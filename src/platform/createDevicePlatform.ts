@@ -17,6 +17,7 @@ import { getDeviceLocale } from './getDeviceLocale';
 import { createHomePlatform } from './home/createHomePlatform';
 import { createTaskPlatform } from './tasks/createTaskPlatform';
 import { TimePicker } from './tasks/TimePicker';
+import { createFilePlatform } from './files/createFilePlatform';
 
 const views = { TimePicker, BrowserView };
 
@@ -39,6 +40,7 @@ export function createDevicePlatform(): Platform & { views: typeof views } {
     browser: createDeviceBrowser({ nativeModule: agentBrowserModule, cryptography }),
     ...createTaskPlatform(),
     ...createHomePlatform(),
+    ...createFilePlatform(),
     views,
   };
 }

@@ -2,10 +2,12 @@ import type { Scenario } from '../Scenario';
 import { bookTableScenario } from './bookTableScenario';
 import { TASK_SCENARIOS } from './taskScenarios';
 import { shoppingListScenario } from './shoppingListScenario';
+import { documentScenarios } from './documentScenarios';
 
 /** The first scenario that matches the user's message answers it. */
 export const SCENARIOS: readonly Scenario[] = [
   shoppingListScenario,
   bookTableScenario,
+  ...documentScenarios,
   ...TASK_SCENARIOS,
 ];

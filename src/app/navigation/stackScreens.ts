@@ -9,10 +9,12 @@ import { homeScreens } from '../../screens/home/homeScreens';
 import { taskScreens } from '../../screens/tasks/taskScreens';
 import { toolServerScreens } from '../../screens/mcp/toolServerScreens';
 import { spendingScreens } from '../../screens/spending/spendingScreens';
+import { fileScreens } from '../../screens/files/fileScreens';
 
 /** One entry per area. */
 export const stackScreens: readonly ScreenDefinition[] = [
   ...chatScreens,
+  ...fileScreens,
   ...modelScreens,
   ...onboardingScreens,
   ...profileScreens,

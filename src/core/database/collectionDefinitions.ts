@@ -7,11 +7,13 @@ import { runCollection } from '../runs/runCollection';
 import { runStepCollection } from '../runs/runStepCollection';
 import { settingCollection } from '../settings/settingCollection';
 import { taskCollections } from '../tasks/taskCollections';
+import { fileCollection } from '../files/fileCollection';
 
 /** RxDB's free build allows 13 open collections in one process. */
 export const collectionDefinitions = {
   audit_events: auditEventCollection,
   chats: chatCollection,
+  files: fileCollection,
   messages: messageCollection,
   providers: providerCollection,
   tool_servers: toolServerCollection,

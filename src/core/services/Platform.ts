@@ -3,9 +3,10 @@ import type { SqliteDriver } from '../database/SqliteDriver';
 import type { DevicePlatform } from '../device/DevicePlatform';
 import type { HomePlatform } from '../home/HomeService';
 import type { TaskPlatform } from '../tasks/TaskService';
+import type { FilePlatform } from '../files/FilePlatform';
 
 /** Everything outside the process. Only an entry point chooses the implementations. */
-export interface Platform extends TaskPlatform, HomePlatform, DevicePlatform {
+export interface Platform extends FilePlatform, TaskPlatform, HomePlatform, DevicePlatform {
   readonly sqlite: SqliteDriver;
   readonly browser: Browser;
 }

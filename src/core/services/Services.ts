@@ -9,9 +9,10 @@ import type { HomeServices } from '../home/HomeService';
 import type { TaskServices } from '../tasks/TaskService';
 import type { ToolServerService } from '../mcp/ToolServerService';
 import type { SpendingService } from '../spending/SpendingService';
+import type { FileServices } from '../files/createFileServices';
 
 /** What screens may call. */
-export interface Services extends TaskServices, HomeServices {
+export interface Services extends FileServices, TaskServices, HomeServices {
   readonly device: Omit<DevicePlatform, 'fetch' | 'keychain'>;
   readonly settings: SettingsService;
   readonly auditLog: AuditLog;

@@ -41,6 +41,7 @@ export function ChatFooter({ chat, latestRun, draftStore }: ChatFooterProps): Re
       <ChatBanner chat={chat} latestRun={latestRun} onRetry={retryRun} />
       <Composer
         draft={draft}
+        modelId={chat.modelId}
         placeholder={getPlaceholder(activeRun)}
         onChange={draftStore.editDraft}
         onSend={sendDraft}

@@ -10,9 +10,14 @@ import { useServices } from '../../services/useServices';
 import { isDraftEmpty } from '../drafts';
 import { AttachButton } from './AttachButton';
 import { ComposerInput } from './ComposerInput';
+import { findAttachmentProblem } from '../../../core/attachments/findAttachmentProblem';
+import { AttachmentStrip } from '../../attachments/AttachmentStrip';
+import { useModel } from '../../models/useModel';
 
 interface ComposerProps {
   draft: Draft;
+  /** The model that will receive the draft. Null selects the default model. */
+  modelId?: string | null;
   placeholder: string;
   onChange: (draft: Draft) => void;
   onSend: () => void;
@@ -22,6 +27,7 @@ interface ComposerProps {
 
 export function Composer({
   draft,
+  modelId = null,
   placeholder,
   onChange,
   onSend,
@@ -31,6 +37,8 @@ export function Composer({
   const { systemUi, locale } = useServices().device;
   const isEmpty = isDraftEmpty(draft);
   const isTooLong = draft.text.length > MAX_MESSAGE_LENGTH;
+  const model = useModel(modelId);
+  const hasAttachmentProblem = Boolean(model && findAttachmentProblem(draft.attachments, model));
   const frameStyle = {
     backgroundColor: colors.surface,
     borderColor: isTooLong ? colors.danger : colors.border,
@@ -49,6 +57,11 @@ export function Composer({
           {`This message is too long. Shorten it to ${MAX_MESSAGE_LENGTH.toLocaleString(locale.languageTag)} characters.`}
         </Text>
       )}
+      <AttachmentStrip
+        attachments={draft.attachments}
+        model={model}
+        onChange={(attachments) => onChange({ ...draft, attachments })}
+      />
       <View style={[styles.frame, frameStyle]}>
         <AttachButton
           onAttach={(added) =>
@@ -74,7 +87,7 @@ export function Composer({
             icon={ArrowUp}
             label="Send"
             variant="primary"
-            isDisabled={isEmpty || isTooLong}
+            isDisabled={isEmpty || isTooLong || hasAttachmentProblem}
             onPress={sendDraft}
           />
         )}

@@ -1,11 +1,10 @@
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../../core/chats/Message';
-import { StatusPill } from '../../../ui/StatusPill';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { joinParts } from './buildTranscriptItems';
+import { AttachmentChip } from '../../attachments/AttachmentChip';
 
 export function UserMessage({ message }: { message: Message }): ReactElement {
   const { colors } = useTheme();
@@ -13,10 +12,7 @@ export function UserMessage({ message }: { message: Message }): ReactElement {
   return (
     <View style={styles.message}>
       {message.parts.map(
-        (part) =>
-          part.kind === 'attachment' && (
-            <StatusPill key={part.id} label={part.name} icon={Paperclip} />
-          ),
+        (part) => part.kind === 'attachment' && <AttachmentChip key={part.id} attachment={part} />,
       )}
       {text !== '' && (
         <View style={[styles.bubble, { backgroundColor: colors.fill }]}>
