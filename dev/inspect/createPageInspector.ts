@@ -26,7 +26,10 @@ export interface PageInspector {
 }
 
 /** Drives the app's real services with a script in place of a model. */
-export async function createPageInspector(browser: Browser): Promise<PageInspector> {
+export async function createPageInspector(
+  browser: Browser,
+  { shouldReadPrice = true } = {},
+): Promise<PageInspector> {
   let script = createInspectionScript({ url: '' });
   const fetch = createScriptedProviderFetch({
     script: (request: ModelRequest) => script.createReply(request),
@@ -53,7 +56,8 @@ export async function createPageInspector(browser: Browser): Promise<PageInspect
       const snapshot = lastResult?.text ?? '';
       const hasFailed = lastResult?.isError && promptCount === 0;
       const error = hasFailed ? snapshot.split('\n')[0] : script.getError();
-      const price = error ? null : await readPagePrice(platform, auditLog, request.url);
+      const price =
+        error || !shouldReadPrice ? null : await readPagePrice(platform, auditLog, request.url);
       return { snapshot, promptCount, price, durationMs, ...(error && { error }) };
     },
   };

@@ -4,7 +4,8 @@ import type {
   CommandName,
   PageMessage,
 } from '../core/browser/pageProtocol';
-import { performAction } from './actions/performAction';
+import { blurField, performAction } from './actions/performAction';
+import { scrollPage } from './actions/scrollPage';
 import { linkFrames } from './dom/frames';
 import { observePageActivity, waitForChange, waitForPageIdle } from './idle/pageActivity';
 import { POLICY_HANDLERS } from './policy/policyHandlers';
@@ -21,6 +22,8 @@ const HANDLERS: CommandHandlers = {
   readDocument,
   readProduct,
   performAction,
+  scrollPage,
+  blurField,
   waitForPageIdle,
   waitForChange,
   ...POLICY_HANDLERS,

@@ -1,10 +1,15 @@
 export type PageAction =
   | { kind: 'click' | 'enter'; elementId: number }
-  | { kind: 'type' | 'select'; elementId: number; value: string }
-  | { kind: 'scroll'; elementId?: number; direction: 'up' | 'down' };
+  | { kind: 'type' | 'select'; elementId: number; value: string };
+
+export interface ScrollInput {
+  elementId?: number;
+  direction: 'up' | 'down';
+}
 
 export type RefusalReason =
   | 'stale'
+  | 'renamed'
   | 'covered'
   | 'disabled'
   | 'not_editable'
@@ -20,5 +25,5 @@ export interface ActionRefusal {
   detail?: string;
 }
 
-/** `actualValue` is what the field holds after typing or selecting. */
-export type ActionOutcome = { kind: 'performed'; actualValue?: string } | ActionRefusal;
+/** `isFocused` is true when typing left the focus in the field. */
+export type ActionOutcome = { kind: 'performed'; isFocused?: boolean } | ActionRefusal;

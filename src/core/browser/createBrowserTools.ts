@@ -12,6 +12,7 @@ import { createOpenPageTool } from './tools/createOpenPageTool';
 import { createReadPageTool } from './tools/createReadPageTool';
 import { createRunBrowser } from './tools/createRunBrowser';
 import { createSearchWebTool } from './tools/createSearchWebTool';
+import { createViewPageTool } from './tools/createViewPageTool';
 import type { RunBrowser } from './tools/RunBrowser';
 
 export interface BrowserToolDependencies {
@@ -35,7 +36,7 @@ export function createBrowserTools(dependencies: BrowserToolDependencies): ToolS
     return runBrowser;
   }
 
-  return async () => [
+  return async ({ canReadImages }) => [
     createSearchWebTool(getRunBrowser),
     createOpenPageTool(getRunBrowser),
     createActOnPageTool(
@@ -43,5 +44,6 @@ export function createBrowserTools(dependencies: BrowserToolDependencies): ToolS
       listSetFields(await settings.getSetting(userProfileSetting)),
     ),
     createReadPageTool(getRunBrowser),
+    ...(canReadImages ? [createViewPageTool(getRunBrowser)] : []),
   ];
 }

@@ -1,4 +1,4 @@
-import type { ActionOutcome, PageAction } from './actionProtocol';
+import type { ActionOutcome, PageAction, ScrollInput } from './actionProtocol';
 import type { PolicyCommands } from './policy/policyProtocol';
 import type { ProductCommands } from './productProtocol';
 
@@ -11,6 +11,8 @@ export interface TextItem {
   text: string;
   /** 1 to 6 for a heading. */
   headingLevel?: number;
+  /** True when the markup calls the text a price. */
+  isPrice?: boolean;
 }
 
 export interface ControlItem {
@@ -26,6 +28,7 @@ export interface ControlItem {
   linkUrl?: string;
   states: string[];
   isField: boolean;
+  isCalendarDay?: boolean;
 }
 
 /** The position of a visible child frame, whose content is read with its own command. */
@@ -50,6 +53,8 @@ export type IdleStatus = 'idle' | 'busy' | 'navigating';
 export interface PageCommands extends ProductCommands, PolicyCommands {
   readDocument: { input: null; output: DocumentContent };
   performAction: { input: PageAction; output: ActionOutcome };
+  scrollPage: { input: ScrollInput; output: ActionOutcome };
+  blurField: { input: null; output: null };
   waitForPageIdle: { input: { timeoutMs: number }; output: IdleStatus };
   /** Returns false when the DOM did not change within `timeoutMs`. */
   waitForChange: { input: { timeoutMs: number }; output: boolean };

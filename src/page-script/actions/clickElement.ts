@@ -1,3 +1,8 @@
+import { blurFocusedElement, focusElement, runWithFocusEvents } from './focus';
+
+/** Focusing these opens the phone's own picker. */
+const NATIVE_PICKER_SELECTOR = 'select,[type^=date],[type=time],[type=month],[type=week]';
+
 /** Dispatches the events of a tap. Many widgets open on `pointerdown` or `mousedown`. */
 export function clickElement(element: Element): void {
   const { x, y, width, height } = element.getBoundingClientRect();
@@ -18,8 +23,16 @@ export function clickElement(element: Element): void {
   element.dispatchEvent(new PointerEvent('pointerover', init));
   element.dispatchEvent(new MouseEvent('mouseover', init));
   element.dispatchEvent(new PointerEvent('pointerdown', { ...init, buttons: 1 }));
-  element.dispatchEvent(new MouseEvent('mousedown', { ...init, buttons: 1 }));
+  const mouseDown = new MouseEvent('mousedown', { ...init, buttons: 1 });
+  runWithFocusEvents(() => element.dispatchEvent(mouseDown));
+  if (!mouseDown.defaultPrevented) moveFocus(element);
   element.dispatchEvent(new PointerEvent('pointerup', init));
   element.dispatchEvent(new MouseEvent('mouseup', init));
-  element.dispatchEvent(new MouseEvent('click', init));
+  runWithFocusEvents(() => element.dispatchEvent(new MouseEvent('click', init)));
+}
+
+/** A suggestion that takes no focus must not close its own list before the click arrives. */
+function moveFocus(element: Element): void {
+  if (element.matches(NATIVE_PICKER_SELECTOR)) blurFocusedElement();
+  else if (element instanceof HTMLElement) focusElement(element);
 }

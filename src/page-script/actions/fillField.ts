@@ -1,27 +1,26 @@
 import type { ActionOutcome } from '../../core/browser/actionProtocol';
-import { getFieldValue, isEditingHost, isFieldElement } from '../dom/controls';
+import { isEditingHost, isFieldElement } from '../dom/controls';
 import { isToggleInput } from '../dom/visibility';
 import { normalizeText } from '../dom/visibleText';
 import { listOptionLabels } from '../snapshot/describeControl';
+import { focusElement } from './focus';
 
-const AUTOCOMPLETE_SELECTOR = '[role=combobox],[aria-autocomplete],[aria-haspopup]';
 const MAX_LISTED_OPTION_COUNT = 60;
 
 /** Replaces the field's content with `value`, or selects the option named `value`. */
 export function fillField(element: Element, value: string): ActionOutcome {
   if (element instanceof HTMLSelectElement) return selectOption(element, value);
   if (isEditingHost(element)) {
-    element.focus({ preventScroll: true });
+    focusElement(element);
     getSelection()?.selectAllChildren(element);
     // No current API inserts text in a way that rich-text editors observe.
     document.execCommand('insertText', false, value);
-    element.blur();
   } else if (isTextField(element)) {
     typeText(element, value);
   } else {
     return { kind: 'refused', reason: 'not_editable' };
   }
-  return { kind: 'performed', actualValue: getFieldValue(element) };
+  return { kind: 'performed', isFocused: true };
 }
 
 function isTextField(element: Element): element is HTMLInputElement | HTMLTextAreaElement {
@@ -32,15 +31,13 @@ function isTextField(element: Element): element is HTMLInputElement | HTMLTextAr
 function typeText(field: HTMLInputElement | HTMLTextAreaElement, value: string): void {
   const init = { bubbles: true, composed: true };
   const key = value.at(-1) ?? 'Backspace';
-  field.focus({ preventScroll: true });
+  focusElement(field);
   field.dispatchEvent(new KeyboardEvent('keydown', { ...init, key }));
-  // The isolated world's setter bypasses React's value tracker, so React sees a change.
-  field.value = value;
+  // The prototype's setter bypasses React's value tracker, so React sees a change.
+  Reflect.set(Object.getPrototypeOf(field) as object, 'value', value, field);
   field.dispatchEvent(new InputEvent('input', { ...init, inputType: 'insertText', data: value }));
   field.dispatchEvent(new KeyboardEvent('keyup', { ...init, key }));
   field.dispatchEvent(new Event('change', init));
-  // A focused field raises the iOS keyboard, but blurring closes a list of suggestions.
-  if (!field.matches(AUTOCOMPLETE_SELECTOR)) field.blur();
 }
 
 function selectOption(select: HTMLSelectElement, value: string): ActionOutcome {
@@ -59,5 +56,5 @@ function selectOption(select: HTMLSelectElement, value: string): ActionOutcome {
   option.selected = true;
   select.dispatchEvent(new Event('input', { bubbles: true, composed: true }));
   select.dispatchEvent(new Event('change', { bubbles: true }));
-  return { kind: 'performed', actualValue: getFieldValue(select) };
+  return { kind: 'performed' };
 }

@@ -9,9 +9,10 @@ const TRANSPARENT_COLOR = /^rgba\(.*, 0\)$/;
 export function isSubtreeHidden(element: Element, style: CSSStyleDeclaration): boolean {
   if (UNRENDERED_TAGS.has(element.localName) || style.display === 'none') return true;
   if (style.contentVisibility === 'hidden' || isInClosedDetails(element)) return true;
-  if (style.display === 'contents') return false;
+  if (style.display === 'contents' || isFocusProxy(element, style)) return false;
   // An element that is fading in counts as visible, because animations are not waited for.
-  if (Number(style.opacity) < MIN_OPACITY && element.getAnimations().length === 0) return true;
+  const isTransparent = Number(style.opacity) < MIN_OPACITY && element.getAnimations().length === 0;
+  if (isTransparent && !isOverlayControl(element)) return true;
   if (style.clipPath === 'inset(50%)' || style.clipPath === 'inset(100%)') return true;
 
   const isOutOfFlow = style.position === 'absolute' || style.position === 'fixed';
@@ -42,13 +43,29 @@ export function isElementVisible(element: Element): boolean {
 
 /** Returns what a person sees of a control: itself, the label of a styled input, or null. */
 export function getVisibleTarget(element: Element): Element | null {
-  if (isElementVisible(element)) return element;
+  if (isElementVisible(element)) {
+    return isFocusProxy(element, getComputedStyle(element)) ? getParentElement(element) : element;
+  }
   if (!isToggleInput(element)) return null;
   return [...(element.labels ?? [])].find(isElementVisible) ?? null;
 }
 
 export function isToggleInput(element: Element | null): element is HTMLInputElement {
   return element instanceof HTMLInputElement && ['checkbox', 'radio'].includes(element.type);
+}
+
+/** A custom dropdown can keep its role and focus in a transparent input inside the visible box. */
+function isFocusProxy(element: Element, style: CSSStyleDeclaration): boolean {
+  return Number(style.opacity) < MIN_OPACITY && element.matches('input[role=combobox]');
+}
+
+/** A styled checkbox or menu is often a transparent native control over a picture of one. */
+function isOverlayControl(element: Element): boolean {
+  const isNativeControl = isToggleInput(element) || element.localName === 'select';
+  if (!isNativeControl) return false;
+  const { width, height } = element.getBoundingClientRect();
+  const hasLabel = isToggleInput(element) && [...(element.labels ?? [])].some(isElementVisible);
+  return width > 1 && height > 1 && !hasLabel;
 }
 
 function isInClosedDetails(element: Element): boolean {

@@ -1,5 +1,5 @@
 import type { IdleStatus } from '../../core/browser/pageProtocol';
-import { ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
+import { ACTION_CONTINUED_EVENT, ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
 import { observeNavigationIntent, takeNavigationIntent } from './navigationIntent';
 
 /** Longer than the main world's attribution window, so that no caused work starts afterwards. */
@@ -45,6 +45,11 @@ export function markActionStarted(target: Element | null): void {
   isAwaitingEffects = true;
   actionStartedAt = performance.now();
   dispatchEvent(new Event(ACTION_STARTED_EVENT));
+}
+
+/** Counts the work that starts now as an effect of the current action too. */
+export function markActionContinued(): void {
+  dispatchEvent(new Event(ACTION_CONTINUED_EVENT));
 }
 
 /** Uses timers only, because a hidden view fires no animation frames. */

@@ -1,4 +1,5 @@
-import { ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
+import { replaceFunction } from '../replaceFunction';
+import { ACTION_CONTINUED_EVENT, ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
 
 const MAX_TIMER_DELAY_MS = 1000;
 /** How long after a tracked event new work counts as its effect. Frameworks render in a later task. */
@@ -15,31 +16,48 @@ interface Work {
 const pendingWork = new Set<Work>();
 /** The latest tracked event. Page load counts as an action. */
 let cause = { depth: 0, expiresAt: Infinity };
+let isDocumentLoading = true;
 let isInBackgroundTask = false;
-let runningTimerHandler: unknown = null;
+let runningTimer: { handler: unknown; delayMs: unknown } | null = null;
 const taskBoundary = new MessageChannel();
+const causeBoundary = new MessageChannel();
 
 /** Main world. Counts the unfinished requests and timers that the latest action started. */
 export function trackPendingWork(): void {
   taskBoundary.port1.onmessage = () => (isInBackgroundTask = false);
-  addEventListener('DOMContentLoaded', () => setCause(0));
+  causeBoundary.port1.onmessage = startAttributionWindow;
+  addEventListener('DOMContentLoaded', () => {
+    isDocumentLoading = false;
+    setCause(0);
+  });
+  addEventListener(ACTION_CONTINUED_EVENT, () => setCause(0));
   addEventListener(ACTION_STARTED_EVENT, () => {
     pendingWork.clear();
     setCause(0);
-    reportPendingCount();
   });
   hookTimers();
   hookFetch();
   hookXmlHttpRequest();
+  observeScripts();
 }
 
+/** The window starts when the current task ends, because a handler can take longer than it. */
 function setCause(depth: number): void {
-  cause = { depth, expiresAt: performance.now() + ATTRIBUTION_WINDOW_MS };
+  cause = { depth, expiresAt: Infinity };
   isInBackgroundTask = false;
+  causeBoundary.port2.postMessage(null);
+  reportPendingCount();
+}
+
+function startAttributionWindow(): void {
+  cause.expiresAt = performance.now() + ATTRIBUTION_WINDOW_MS;
+  reportPendingCount();
 }
 
 function reportPendingCount(): void {
-  dispatchEvent(new CustomEvent(PENDING_COUNT_EVENT, { detail: pendingWork.size }));
+  const runningTaskCount = cause.expiresAt === Infinity ? 1 : 0;
+  const detail = pendingWork.size + runningTaskCount;
+  dispatchEvent(new CustomEvent(PENDING_COUNT_EVENT, { detail }));
 }
 
 /** Returns null for work that the action did not cause. */
@@ -55,8 +73,8 @@ function startWork(): Work | null {
 /** Called before the page's own callback, whose effects inherit the attribution of `work`. */
 function finishWork(work: Work | null): void {
   if (work && pendingWork.delete(work)) {
-    if (cause.expiresAt !== Infinity) setCause(work.depth);
-    reportPendingCount();
+    if (isDocumentLoading) reportPendingCount();
+    else setCause(work.depth);
   } else if (!isInBackgroundTask) {
     isInBackgroundTask = true;
     taskBoundary.port2.postMessage(null);
@@ -68,16 +86,18 @@ function hookTimers(): void {
   for (const name of ['setTimeout', 'setInterval'] as const) {
     replaceFunction(window, name, (schedule, [handler, delayMs, ...rest]) => {
       if (typeof handler !== 'function') return schedule(handler, delayMs, ...rest);
-      const isRepeating = name === 'setInterval' || handler === runningTimerHandler;
+      // A debouncer also reschedules its handler, but with the remaining delay.
+      const isRescheduled = handler === runningTimer?.handler && delayMs === runningTimer.delayMs;
+      const isRepeating = name === 'setInterval' || isRescheduled;
       const work = isRepeating || Number(delayMs) > MAX_TIMER_DELAY_MS ? null : startWork();
       const timerId = schedule(() => {
         workByTimerId.delete(timerId);
         finishWork(work);
-        runningTimerHandler = handler;
+        runningTimer = { handler, delayMs };
         try {
           Reflect.apply(handler, window, rest);
         } finally {
-          runningTimerHandler = null;
+          runningTimer = null;
         }
       }, delayMs);
       if (work) workByTimerId.set(timerId, work);
@@ -105,6 +125,24 @@ function hookFetch(): void {
   }
 }
 
+/** A bundler loads the code of the next view by adding a script element. */
+function observeScripts(): void {
+  new MutationObserver((records) => {
+    if (isDocumentLoading) return;
+    for (const node of records.flatMap(({ addedNodes }) => [...addedNodes])) {
+      if (!(node instanceof HTMLScriptElement) || !isOwnScript(node)) continue;
+      const work = startWork();
+      for (const type of ['load', 'error']) node.addEventListener(type, () => finishWork(work));
+    }
+  }).observe(document, { childList: true, subtree: true });
+}
+
+/** Third-party scripts are mostly tags, and a script of another type never loads. */
+function isOwnScript({ src, type, noModule }: HTMLScriptElement): boolean {
+  const isExecutable = !noModule && /^(|module|\w+\/javascript)$/.test(type);
+  return isExecutable && src.startsWith(`${location.origin}/`) && !ANALYTICS_URL.test(src);
+}
+
 function hookXmlHttpRequest(): void {
   const urlsByRequest = new WeakMap<XMLHttpRequest, string>();
   replaceFunction(XMLHttpRequest.prototype, 'open', (openRequest, parameters, request) => {
@@ -121,19 +159,4 @@ function hookXmlHttpRequest(): void {
     request.addEventListener('readystatechange', finishWhenDone, true);
     return sendRequest(...parameters);
   });
-}
-
-type UnknownFunction = (...parameters: unknown[]) => unknown;
-
-/** A proxy keeps the function's name, length and native `toString`. */
-function replaceFunction<Owner extends object>(
-  owner: Owner,
-  name: string,
-  replacement: (original: UnknownFunction, parameters: unknown[], receiver: Owner) => unknown,
-): void {
-  const proxy = new Proxy(Reflect.get(owner, name) as UnknownFunction, {
-    apply: (original, receiver: Owner, parameters: unknown[]) =>
-      replacement(original.bind(receiver), parameters, receiver),
-  });
-  Reflect.set(owner, name, proxy);
 }

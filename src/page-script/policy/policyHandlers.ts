@@ -4,6 +4,7 @@ import { highlightElement } from '../actions/highlightElement';
 import { performAction } from '../actions/performAction';
 import { iterateElements } from '../dom/composedTree';
 import { findElement } from '../dom/elementRegistry';
+import { findPrivateElements } from '../screenshot/findPrivateElements';
 import { getSecretKind } from './getSecretKind';
 import { inspectTarget } from './inspectTarget';
 
@@ -21,9 +22,11 @@ export const POLICY_HANDLERS: CommandHandlers<keyof PolicyCommands> = {
     return performAction({ kind, elementId });
   },
 
-  prepareScreenshot({ elementId }) {
-    for (const element of iterateElements(document)) {
-      if (!getSecretKind(element)) continue;
+  prepareScreenshot({ elementId, patterns }) {
+    const secretFields = [...iterateElements(document)].filter(getSecretKind);
+    const expressions = patterns.map(({ source, flags }) => new RegExp(source, flags));
+    const privateElements = patterns.length > 0 ? findPrivateElements(expressions) : [];
+    for (const element of new Set([...secretFields, ...privateElements])) {
       screenshotEffects.push(element.animate([HIDDEN, HIDDEN], { duration: Infinity }));
     }
     const target = elementId === null ? null : findElement(elementId);

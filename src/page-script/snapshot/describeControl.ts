@@ -6,6 +6,7 @@ import { isToggleInput } from '../dom/visibility';
 import { getVisibleText, normalizeText } from '../dom/visibleText';
 import { getSecretKind } from '../policy/getSecretKind';
 
+const DAYS_PER_WEEK = 7;
 const STATE_SELECTORS = {
   checked: 'input:checked,[aria-checked=true]',
   selected: '[aria-selected=true],[aria-pressed=true]',
@@ -30,6 +31,7 @@ export function describeControl(element: Element, role: string, region: PageRegi
     isField: isFieldElement(element) || isEditingHost(element),
   };
   if (element instanceof HTMLAnchorElement) item.linkUrl = element.href;
+  if (isCalendarDay(element)) item.isCalendarDay = true;
 
   if (getSecretKind(element)) {
     states.push(getFieldValue(element) ? 'secret filled' : 'secret');
@@ -42,6 +44,11 @@ export function describeControl(element: Element, role: string, region: PageRegi
     item.value = getVisibleText(element);
   }
   return item;
+}
+
+function isCalendarDay(element: Element): boolean {
+  const isInWeekRow = element.closest('tr,[role=row]')?.childElementCount === DAYS_PER_WEEK;
+  return isInWeekRow && /^\s*\d{1,2}\s*$/.test(element.textContent);
 }
 
 export function listOptionLabels(select: HTMLSelectElement): string[] {

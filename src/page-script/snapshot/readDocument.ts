@@ -13,6 +13,7 @@ import { listClickTargets } from './listClickTargets';
 /** A handler on an element with more text than this is event delegation. */
 const MAX_CLICKABLE_TEXT_LENGTH = 200;
 const NESTED_CONTROL_SELECTOR = `${NATIVE_CONTROL_SELECTOR},[role=button],[role=option],[onclick]`;
+const PRICE_SELECTOR = '[itemprop=price],[class*=price i],[id*=price i]';
 
 interface Scope {
   region: PageRegion;
@@ -26,12 +27,19 @@ interface Traversal {
   items: PageItem[];
   /** Inline text that has not yet reached the end of its block. */
   lineText: string;
+  /** True when the markup calls a part of `lineText` a price. */
+  isPriceLine: boolean;
   clickTargets: Set<EventTarget | undefined>;
 }
 
 /** Lists the visible text and controls in reading order, in one pass over the composed tree. */
 export function readDocument(): DocumentContent {
-  const traversal: Traversal = { items: [], lineText: '', clickTargets: listClickTargets() };
+  const traversal: Traversal = {
+    items: [],
+    lineText: '',
+    isPriceLine: false,
+    clickTargets: listClickTargets(),
+  };
   const scope: Scope = { region: 'other', isLabel: false, hasPointerCursor: false };
   if (document.body) visitElement(document.body, scope, traversal);
   endLine(scope, traversal);
@@ -64,6 +72,7 @@ function visitElement(element: Element, parentScope: Scope, traversal: Traversal
     }
   }
   if (isStruckThrough) traversal.lineText += '~~ ';
+  if (traversal.lineText.trim() && element.matches(PRICE_SELECTOR)) traversal.isPriceLine = true;
   if (isBlock && element.localName !== 'dt') endLine(scope, traversal);
 }
 
@@ -114,7 +123,15 @@ function createItem(
   }
   const looksClickable = scope.hasPointerCursor && !parentScope.hasPointerCursor;
   if (scope.isLabel || (!looksClickable && !traversal.clickTargets.has(element))) return null;
-  return isDelegatingClicks(element, traversal) ? null : describeControl(element, 'button', region);
+  if (isDelegatingClicks(element, traversal) || isCaption(element)) return null;
+  return describeControl(element, 'button', region);
+}
+
+/** The caption of a custom field has a click handler that only focuses the field. */
+function isCaption({ id, parentElement }: Element): boolean {
+  return (
+    id !== '' && !!parentElement?.querySelector(`[role][aria-labelledby~="${CSS.escape(id)}"]`)
+  );
 }
 
 function isDelegatingClicks(element: Element, traversal: Traversal): boolean {
@@ -129,7 +146,9 @@ function hasNestedControl(element: Element): boolean {
 
 function endLine({ region, headingLevel }: Scope, traversal: Traversal): void {
   const text = normalizeText(traversal.lineText);
+  const isPrice = traversal.isPriceLine || undefined;
   traversal.lineText = '';
+  traversal.isPriceLine = false;
   if (/[\p{L}\p{N}]/u.test(text))
-    traversal.items.push({ kind: 'text', region, text, headingLevel });
+    traversal.items.push({ kind: 'text', region, text, headingLevel, isPrice });
 }

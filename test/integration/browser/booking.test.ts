@@ -83,7 +83,7 @@ test('logs each step in the words of the user', async () => {
   expect(steps.map(({ title }) => title)).toEqual([
     'Searched for “Osteria Luna reservations”',
     'Opened osterialuna.example',
-    'Chose “4 guests”',
+    'Chose “4 guests” for “Party size”',
     'Tapped “8:00 PM”',
     'Typed your name',
     'Typed your email',

@@ -10,11 +10,13 @@ import { buildText, buildToolCall, type ReplyPart } from '../../../dev/model/rep
 import type { Script } from '../../../dev/model/Scenario';
 import type { SiteRequest, SiteResponse } from '../../../dev/sites/DemoSite';
 import { startDemoSites, type DemoSites } from '../../../dev/sites/startDemoSites';
+import type { Browser } from '../../../src/core/browser/Browser';
 import type { ModelRequest } from '../../../src/core/models/ModelClient';
 import { EMPTY_USER_PROFILE, userProfileSetting } from '../../../src/core/profile/UserProfile';
 import type { RunState } from '../../../src/core/runs/Run';
 import { connectTestProvider, createTestServices } from '../../support/createTestServices';
 import { waitForRunState } from '../../support/waitForRun';
+import { launchWebKitBrowser, type WebKitBrowser } from '../../webkit/launchWebKitBrowser';
 
 export const TEST_PROFILE = {
   ...EMPTY_USER_PROFILE,
@@ -35,7 +37,7 @@ export interface NamedAction {
 }
 
 /** The actions of one `act_on_page` call, or any other tool call. */
-type Call = NamedAction[] | ReplyPart;
+export type Call = NamedAction[] | ReplyPart;
 type Routes = Record<string, (request: SiteRequest) => SiteResponse | Promise<SiteResponse>>;
 
 function createCallScript(calls: Call[]): Script {
@@ -54,14 +56,28 @@ function createCallScript(calls: Call[]): Script {
   };
 }
 
-/** Starts Chromium and the demo sites for one test file. */
-export function setUpBrowserHarness() {
+function prependScript(browser: Browser, script: string): Browser {
+  return {
+    ...browser,
+    createSession: (options) =>
+      browser.createSession({
+        ...options,
+        mainWorldScript: script + options.mainWorldScript,
+        isolatedWorldScript: script + options.isolatedWorldScript,
+      }),
+  };
+}
+
+/** Starts the demo sites and Chromium, or WebKit under `test:webkit`, for one test file. */
+export function setUpBrowserHarness({ preludeScript = '' } = {}) {
   let sites: DemoSites;
-  let browser: ChromiumBrowser;
+  let browser: ChromiumBrowser | WebKitBrowser;
   let firstRequestIndex = 0;
   beforeAll(async () => {
     sites = await startDemoSites();
-    browser = await launchChromiumBrowser({ demoSites: sites });
+    const launchBrowser =
+      process.env.BROWSER_ENGINE === 'webkit' ? launchWebKitBrowser : launchChromiumBrowser;
+    browser = await launchBrowser({ demoSites: sites });
   });
   beforeEach(() => void (firstRequestIndex = sites.requests.length));
   afterAll(async () => {
@@ -69,12 +85,20 @@ export function setUpBrowserHarness() {
     await sites.close();
   });
 
+  function getBrowser(): ChromiumBrowser {
+    if ('sessions' in browser) return browser;
+    throw new Error('getBrowser requires Chromium, but BROWSER_ENGINE is webkit');
+  }
+
   async function createApp(script: Script = createScriptedReply) {
     const requests: ModelRequest[] = [];
     const fetch = createScriptedProviderFetch({
       script: (request) => (requests.push(request), script(request)),
     });
-    const services = await createTestServices({ browser, fetch });
+    const services = await createTestServices({
+      browser: prependScript(browser, preludeScript),
+      fetch,
+    });
     onTestFinished(() => services.closeServices());
     await connectTestProvider(services);
     await services.settings.setSetting(userProfileSetting, TEST_PROFILE);
@@ -95,6 +119,7 @@ export function setUpBrowserHarness() {
       runId,
       waitForState,
       waitForApproval,
+      listParts,
       approve: async () => runs.approveAction(runId, (await waitForApproval()).id),
       decline: async () => runs.declineAction(runId, (await waitForApproval()).id),
       async answerConsent(isGranted: boolean) {
@@ -131,8 +156,8 @@ export function setUpBrowserHarness() {
     createApp,
     startRun,
     startPageRun,
-    getBrowser: () => browser,
-    getLivePage: () => [...browser.sessions.values()].at(-1)!.page,
+    getBrowser,
+    getLivePage: () => [...getBrowser().sessions.values()].at(-1)!.page,
     /** Returns the form bodies that the sites received by POST at `path` during this test. */
     listPosts: (path: string) =>
       sites.requests

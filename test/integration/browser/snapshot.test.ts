@@ -97,3 +97,35 @@ test('reuses no reference on the next page', async () => {
 
   expect(result).toContain('[2] link "Home"');
 });
+
+test('finds the subject of a page without a main heading by its document title', async () => {
+  const notes = '<p>Free delivery on every order this week</p>'.repeat(200);
+
+  const snapshot = await getLastResult(
+    `${notes}<p>Trail runners</p><p>Waterproof</p><script>document.title = 'Trail runners | Shop'</script>`,
+  );
+
+  expect(snapshot).toContain('Trail runners\nWaterproof');
+});
+
+test('keeps a price that the markup names, in any currency', async () => {
+  const description = '<p>Light and waterproof, with a wide toe box</p>'.repeat(200);
+
+  expect(await getLastResult(`<h1>Shoes</h1>${description}<p class="price">270 Kn</p>`)).toContain(
+    '270 Kn',
+  );
+});
+
+test('lists every field of a form that exceeds the token limit', async () => {
+  const fields = Array.from({ length: 150 }, (_, index) => `<input aria-label="Guest ${index}">`);
+
+  const snapshot = await getLastResult(`<form>${fields.join('')}</form>`);
+
+  expect(snapshot.match(/textbox/g)).toHaveLength(150);
+});
+
+test('omits a caption that repeats the name of its field', async () => {
+  const snapshot = await getLastResult('<p>Company</p><input aria-label="Company">');
+
+  expect(snapshot.match(/Company/g)).toHaveLength(1);
+});

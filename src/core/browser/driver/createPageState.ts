@@ -11,6 +11,7 @@ export interface PageState {
   /** The origins of the live documents, by document id, as the engine reported them. */
   readonly origins: Map<string, string>;
   isNavigating: boolean;
+  isBusy: boolean;
   /** True when the engine has blocked or diverted a navigation since the page was last idle. */
   hasCancelledNavigation: boolean;
   /** A failed load that has not been reported yet. */
@@ -32,6 +33,7 @@ export function createPageState(clock: Clock, channel: CommandChannel): PageStat
     mainDocumentId: null,
     origins: new Map(),
     isNavigating: false,
+    isBusy: false,
     hasCancelledNavigation: false,
     loadError: null,
     closeError: null,

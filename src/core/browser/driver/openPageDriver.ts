@@ -70,6 +70,7 @@ function createDriver(
     getUrl: () => state.url,
     getOrigin: (documentId) => state.origins.get(documentId) ?? null,
     isClosed: () => state.closeError !== null,
+    isBusy: () => state.isBusy,
     async loadUrl(url) {
       // A change of the fragment alone loads no document and reports no event.
       const [urlWithoutFragment = url] = url.split('#');

@@ -57,6 +57,7 @@ async function waitForDocumentIdle(
       { timeoutMs: IDLE_TIMEOUT_MS },
       options,
     );
+    state.isBusy = status === 'busy';
     if (status === 'navigating') await waitUntil(hasEngineReacted, NAVIGATION_START_TIMEOUT_MS);
     return status === 'idle';
   } catch (error) {

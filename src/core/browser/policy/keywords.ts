@@ -67,7 +67,7 @@ export const REJECT_COOKIES_LABEL = createPattern(
 );
 
 export const BROWSING_LABEL =
-  /^(close|dismiss|no,? thanks|not now|skip|back|(open |close |toggle )?(menu|navigation)|(show|view|see|read|load) .*|more|less|details|expand|collapse|(next|previous|prev) (month|week|day|page|slide|image|photo)|previous|(increase|decrease|select|choose) .*|play|pause|schließen|fermer|cerrar|chiudi|[×✕x+−‹›<>-])$/iu;
+  /^(close|dismiss|no,? thanks|not now|skip|back|(open |close |toggle )?(menu|navigation)|(show|view|see|read|load) .*|more|less|details|expand|collapse|(go to (the )?)?(next|previous|prev) (month|week|day|page|slide|image|photo)|previous|(increase|decrease|select|choose) .*|play|pause|schließen|fermer|cerrar|chiudi|[×✕x+−‹›<>-])$/iu;
 
 /** A time, a day number, a head count or a clothing size. */
 export const CHOICE_LABEL =

@@ -6,6 +6,7 @@ import { createRefusalResult, type ActionResult } from '../tools/ActionResult';
 import { describeFillStep, describePressStep, describeStep } from '../tools/describeStep';
 import { executeFill } from '../tools/executeFill';
 import { observeEffects } from '../tools/observeEffects';
+import { refuseRenamedTarget } from '../tools/refuseRenamedTarget';
 import type { RunBrowser } from '../tools/RunBrowser';
 import { checkUrl } from './checkUrl';
 import { classifyAction, type ActionFacts } from './classifyAction';
@@ -39,6 +40,10 @@ export async function planTargetAction(
   const input = { elementId, isEnterKey: kind === 'enter' };
   const inspection = await driver.sendCommand('inspectTarget', input, { documentId });
   if (inspection.kind === 'refused') return planFailure(action, createRefusalResult(inspection));
+
+  const refusal =
+    kind === 'click' && refuseRenamedTarget(runBrowser, control, inspection.facts.accessibleName);
+  if (refusal) return planFailure(action, refusal);
 
   // A sandboxed or `srcdoc` frame has no origin of its own.
   const siteOrigin = origin.startsWith('http') ? origin : driver.getUrl();

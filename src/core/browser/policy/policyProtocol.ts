@@ -63,7 +63,13 @@ export interface PolicyCommands {
     input: { kind: 'click' | 'enter'; elementId: number; binding: string };
     output: ActionOutcome;
   };
-  /** Hides secret values and marks the element. Returns its centre as a fraction of the viewport. */
-  prepareScreenshot: { input: { elementId: number | null }; output: number | null };
+  /**
+   * Hides secret fields and text that matches `patterns`, and marks the element. Returns its
+   * centre as a fraction of the viewport.
+   */
+  prepareScreenshot: {
+    input: { elementId: number | null; patterns: { source: string; flags: string }[] };
+    output: number | null;
+  };
   restoreAfterScreenshot: { input: null; output: null };
 }

@@ -57,15 +57,30 @@ export function maskProfileValues(
   profile: UserProfile,
   hasSiteReceivedProfile: boolean,
 ): string {
-  const fields = listSetFields(profile)
-    .filter((field) => hasSiteReceivedProfile || IDENTIFYING_FIELDS.includes(field))
-    .filter((field) => getProfileValue(profile, field).length >= MIN_MASKED_LENGTH)
-    // An email address or a street can contain a name, so longer values go first.
-    .sort((a, b) => getProfileValue(profile, b).length - getProfileValue(profile, a).length);
-  return fields.reduce(
+  return listMaskedFields(profile, hasSiteReceivedProfile).reduce(
     (maskedText, field) =>
       maskedText.replace(createValuePattern(profile, field), `{{profile.${field}}}`),
     text,
+  );
+}
+
+/** Returns the patterns that `maskProfileValues` replaces. */
+export function listProfilePatterns(
+  profile: UserProfile,
+  hasSiteReceivedProfile: boolean,
+): RegExp[] {
+  return listMaskedFields(profile, hasSiteReceivedProfile).map((field) =>
+    createValuePattern(profile, field),
+  );
+}
+
+function listMaskedFields(profile: UserProfile, hasSiteReceivedProfile: boolean): ProfileField[] {
+  return (
+    listSetFields(profile)
+      .filter((field) => hasSiteReceivedProfile || IDENTIFYING_FIELDS.includes(field))
+      .filter((field) => getProfileValue(profile, field).length >= MIN_MASKED_LENGTH)
+      // An email address or a street can contain a name, so longer values go first.
+      .sort((a, b) => getProfileValue(profile, b).length - getProfileValue(profile, a).length)
   );
 }
 

@@ -8,8 +8,8 @@ const MAX_TEXT_LENGTH = 400;
 
 /** Returns the most prominent text that an action brought up, or null when there is none. */
 export function readConfirmationText(before: PageContent, after: PageContent): string | null {
-  const previousLines = isSamePage(before, after) ? createSnapshotLines(before.items) : [];
-  const texts = subtractLines(createSnapshotLines(after.items), previousLines)
+  const previousLines = isSamePage(before, after) ? createSnapshotLines(before) : [];
+  const texts = subtractLines(createSnapshotLines(after), previousLines)
     .filter(({ item }) => item.kind === 'text')
     .sort((first, second) => first.rank - second.rank)
     .slice(0, MAX_LINE_COUNT)

@@ -3,21 +3,26 @@ import type { ApprovalRequest } from '../../approvals/Approval';
 import type { RunBrowser } from '../tools/RunBrowser';
 import type { ReferencedControl } from '../snapshot/createReferenceTable';
 
-/** Stores the viewport with secret fields hidden and `target` marked. Empty when none was taken. */
+/**
+ * Stores the viewport with `target` marked, and with secret fields and matches of `privatePatterns`
+ * hidden. Empty when none was taken.
+ */
 export async function saveScreenshot(
   runBrowser: RunBrowser,
   target?: ReferencedControl,
+  privatePatterns: RegExp[] = [],
 ): Promise<Pick<ApprovalRequest, 'screenshotPath' | 'targetCenterY'>> {
   const { platform, context } = runBrowser;
   const driver = runBrowser.getDriver();
   const page = await driver.readPage();
   const documentIds = new Set([page.documentId, ...page.items.map((item) => item.documentId)]);
   const liveDocumentIds = [...documentIds].filter((documentId) => driver.getOrigin(documentId));
+  const patterns = privatePatterns.map(({ source, flags }) => ({ source, flags }));
   try {
     const [centerY] = await Promise.all(
       liveDocumentIds.map((documentId) => {
         const elementId = target?.documentId === documentId ? target.elementId : null;
-        return driver.sendCommand('prepareScreenshot', { elementId }, { documentId });
+        return driver.sendCommand('prepareScreenshot', { elementId, patterns }, { documentId });
       }),
     );
     const base64 = await driver.session.captureScreenshot();

@@ -4,6 +4,8 @@ import { createSnapshotLines, type SnapshotLine } from './createSnapshotLines';
 import { countLineTokens, selectLines } from './selectLines';
 import { subtractLines } from './subtractLines';
 
+export const NO_CHANGES_TEXT = 'Nothing changed on the page.';
+
 const READ_TOKEN_LIMIT = 1500;
 const MAX_URL_LENGTH = 160;
 const MAX_REMOVED_TEXT_COUNT = 3;
@@ -24,7 +26,7 @@ export function createSnapshotWriter(): SnapshotWriter {
   let previous: { content: PageContent; lines: SnapshotLine[] } | null = null;
 
   function writeSnapshot(content: PageContent): string {
-    const lines = createSnapshotLines(content.items);
+    const lines = createSnapshotLines(content);
     previous = { content, lines };
     const body = lines.length > 0 ? formatSelection(lines, references) : ['(The page is empty.)'];
     return [formatHeader(content), ...body].join('\n');
@@ -32,11 +34,11 @@ export function createSnapshotWriter(): SnapshotWriter {
 
   function writeChanges(content: PageContent): string {
     if (!previous || !isSamePage(previous.content, content)) return writeSnapshot(content);
-    const lines = createSnapshotLines(content.items);
+    const lines = createSnapshotLines(content);
     const addedLines = subtractLines(lines, previous.lines);
     const removedLines = subtractLines(previous.lines, lines);
     previous = { content, lines };
-    if (addedLines.length + removedLines.length === 0) return 'Nothing changed on the page.';
+    if (addedLines.length + removedLines.length === 0) return NO_CHANGES_TEXT;
     return [
       'Changes on the page:',
       ...formatSelection(addedLines, references),
@@ -49,7 +51,7 @@ export function createSnapshotWriter(): SnapshotWriter {
     writeSnapshot,
     writeChanges,
     writeExcerpt(content, { query, offset = 0 }) {
-      const allLines = createSnapshotLines(content.items, Boolean(query));
+      const allLines = createSnapshotLines(content, Boolean(query));
       const lines = query ? findLines(allLines, query) : allLines;
       return [formatHeader(content), ...formatExcerpt(lines, offset, references)].join('\n');
     },
@@ -79,10 +81,11 @@ function formatSelection(lines: SnapshotLine[], references: ReferenceTable): str
   const omittedLines = subtractLines(lines, selectedLines);
   if (omittedLines.length === 0) return texts;
   const controlCount = omittedLines.filter(({ item }) => item.kind === 'control').length;
+  const fieldCount = omittedLines.filter(({ item }) => 'isField' in item && item.isField).length;
   const textCount = omittedLines.length - controlCount;
   return [
     ...texts,
-    `(Left out: ${controlCount} controls, ${textCount} text lines. Use read_page.)`,
+    `(Left out: ${controlCount} controls${fieldCount > 0 ? ` with ${fieldCount} fields` : ''}, ${textCount} text lines. Use read_page.)`,
   ];
 }
 

@@ -1,10 +1,12 @@
-import { RANKS, type SnapshotLine } from './createSnapshotLines';
+import type { SnapshotLine } from './createSnapshotLines';
 import { estimateTokenCount } from './estimateTokenCount';
+import { RANKS } from './rankItems';
 
 export const SNAPSHOT_TOKEN_LIMIT = 900;
 /** Dialogs and form fields may exceed the limit, because a missing field fails the job. */
-export const MAX_SNAPSHOT_TOKEN_COUNT = 2400;
-const MAX_URGENT_TOKEN_COUNT = 800;
+export const MAX_SNAPSHOT_TOKEN_COUNT = 3000;
+/** Enough for a calendar of two months. */
+const MAX_URGENT_TOKEN_COUNT = 1200;
 /** The page's lead keeps this share even when fields have used the whole limit. */
 const MIN_LEAD_TOKEN_COUNT = 300;
 const REFERENCE_TOKEN_COUNT = 3;
@@ -29,7 +31,7 @@ export function selectLines(lines: SnapshotLine[]): SnapshotLine[] {
   }
 
   addLines(RANKS.urgent, MAX_URGENT_TOKEN_COUNT);
-  addLines(RANKS.field, MAX_SNAPSHOT_TOKEN_COUNT - MIN_LEAD_TOKEN_COUNT);
+  addLines(RANKS.essential, MAX_SNAPSHOT_TOKEN_COUNT - MIN_LEAD_TOKEN_COUNT);
   addLines(RANKS.lead, Math.max(SNAPSHOT_TOKEN_LIMIT, tokenCount + MIN_LEAD_TOKEN_COUNT));
   for (const rank of [RANKS.main, RANKS.other, RANKS.navigation])
     addLines(rank, SNAPSHOT_TOKEN_LIMIT);

@@ -14,12 +14,19 @@ export interface ActionResult extends ToolResult {
 
 const REFUSALS: Record<RefusalReason, { text: string; summary: string }> = {
   stale: { text: 'the element is gone or hidden', summary: 'It’s no longer on the page' },
+  renamed: {
+    text: 'the element changed since you read it; check that it is still the right one',
+    summary: 'It changed just before the tap',
+  },
   covered: {
     text: 'something covers the element; close that first',
     summary: 'Something covers it',
   },
   disabled: { text: 'the element is disabled', summary: 'It isn’t available' },
-  not_editable: { text: 'the element takes no text; click it', summary: 'It doesn’t take text' },
+  not_editable: {
+    text: 'the element takes no value; click it, then click an option',
+    summary: 'It doesn’t take text',
+  },
   no_such_option: { text: 'no single option matches', summary: 'That isn’t one of the choices' },
   secret: { text: 'only the user may fill this field', summary: 'Only you can fill this in' },
   changed: {

@@ -11,6 +11,10 @@ export interface RunBrowserState {
   content: PageContent | null;
   /** Dialogs, blocked navigations and downloads that the model has not been told about. */
   notices: string[];
+  /** The pages that the agent has read, across sites, oldest first. */
+  visitedUrls: string[];
+  /** The control whose click was last refused because its name had changed. */
+  renamedElementKey: string | null;
   hasEnteredData: boolean;
   hasBlockedNavigation: boolean;
   /** True from an approved click until the page is idle. */
@@ -32,6 +36,8 @@ export interface RunBrowser {
   readPage(): Promise<PageContent>;
   getProfile(): Promise<UserProfile>;
   recordProfileUse(origin: string): Promise<void>;
+  /** Returns patterns for the profile values that the model must not see on the open page. */
+  listPrivatePatterns(): Promise<RegExp[]>;
   /** Adds pending notices, masks profile values and delimits the result as untrusted. */
   formatForModel(pageText: string): Promise<string>;
 }

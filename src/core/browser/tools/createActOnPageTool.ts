@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ExecuteAction, MultiActionTool, ToolContext, ToolResult } from '../../tools/Tool';
 import type { ProfileField } from '../policy/profilePlaceholders';
+import { NO_CHANGES_TEXT } from '../snapshot/createSnapshotWriter';
 import { catchPageError, type ActionResult } from './ActionResult';
 import { actionInputSchema, planAction, type ActionInput } from './planAction';
 import type { RunBrowser } from './RunBrowser';
@@ -71,6 +72,8 @@ async function reportResults(
   return {
     text: [...statusLines, await runBrowser.formatForModel(pageText.join('\n'))].join('\n'),
     isError: results.some(({ isError }) => isError),
+    hasNoEffect:
+      changes.text === NO_CHANGES_TEXT && results.every(({ hasNoEffect }) => hasNoEffect),
     hasPrivateData: results.some(({ hasPrivateData }) => hasPrivateData),
   };
 }

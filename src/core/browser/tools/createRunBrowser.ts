@@ -8,7 +8,7 @@ import type { PageOpener } from '../createPageOpener';
 import type { DialogEvent } from '../driver/openPageDriver';
 import type { PageDriver } from '../driver/PageDriver';
 import { hasProfileConsent } from '../policy/profileConsent';
-import { maskProfileValues } from '../policy/profilePlaceholders';
+import { listProfilePatterns, maskProfileValues } from '../policy/profilePlaceholders';
 import { createSnapshotWriter } from '../snapshot/createSnapshotWriter';
 import { describeBrowserEvent } from './describeBrowserEvent';
 import type { RunBrowser, RunBrowserState } from './RunBrowser';
@@ -29,6 +29,11 @@ export function createRunBrowser(
   const state = createInitialState();
   const profileRecipients = new Set<string>();
 
+  async function hasSiteReceivedProfile(): Promise<boolean> {
+    const url = state.driver?.getUrl();
+    return profileRecipients.size > 0 || (url ? await hasProfileConsent(settings, url) : false);
+  }
+
   const runBrowser: RunBrowser = {
     platform,
     settings,
@@ -45,6 +50,7 @@ export function createRunBrowser(
       const previousUrl = state.content?.url;
       state.content = await driver.readPage();
       const { url } = state.content;
+      if (url !== state.visitedUrls.at(-1)) state.visitedUrls.push(url);
       if (url !== previousUrl) await context.setPage({ sessionId: driver.session.id, url });
       return state.content;
     },
@@ -56,13 +62,12 @@ export function createRunBrowser(
       const event = { recipient, purpose: 'Fill in a form', dataKinds: ['Your details'] };
       await auditLog.recordEvent({ recipientKind: 'site', runId: context.runId, ...event });
     },
+    listPrivatePatterns: async () =>
+      listProfilePatterns(await runBrowser.getProfile(), await hasSiteReceivedProfile()),
     async formatForModel(pageText) {
       const text = [...state.notices.splice(0).slice(-MAX_NOTICE_COUNT), pageText].join('\n');
-      const url = state.driver?.getUrl();
-      const hasSiteReceivedProfile =
-        profileRecipients.size > 0 || (url ? await hasProfileConsent(settings, url) : false);
       const profile = await runBrowser.getProfile();
-      return delimitUntrustedText(maskProfileValues(text, profile, hasSiteReceivedProfile));
+      return delimitUntrustedText(maskProfileValues(text, profile, await hasSiteReceivedProfile()));
     },
   };
   bindToRun(runBrowser);
@@ -74,6 +79,8 @@ function createInitialState(): RunBrowserState {
     driver: null,
     content: null,
     notices: [],
+    visitedUrls: [],
+    renamedElementKey: null,
     hasEnteredData: false,
     hasBlockedNavigation: false,
     isActionApproved: false,

@@ -31,7 +31,10 @@ export function describeFillStep(
     .filter(([field]) => value.includes(`profile.${field}`))
     .map(([, label]) => label.toLowerCase());
   const content = labels.length > 0 ? `your ${labels.join(' and ')}` : quoteText(value);
-  if (kind === 'select') return describeStep('select', `Chose ${content}`, `Choosing ${content}`);
+  if (kind === 'select') {
+    const choice = fieldName ? `${content} for ${quoteText(fieldName)}` : content;
+    return describeStep('select', `Chose ${choice}`, `Choosing ${choice}`);
+  }
   const suffix = labels.length === 0 && fieldName ? ` in ${quoteText(fieldName)}` : '';
   return describeStep('type', `Typed ${content}${suffix}`, `Typing ${content}${suffix}`);
 }

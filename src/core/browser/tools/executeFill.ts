@@ -1,3 +1,4 @@
+import type { PageContent } from '../driver/PageDriver';
 import type { ReferencedControl } from '../snapshot/createReferenceTable';
 import type { ActionResult } from './ActionResult';
 import { observeEffects } from './observeEffects';
@@ -11,15 +12,26 @@ export async function executeFill(
   const { kind, value } = fill;
   const { documentId, elementId } = fill.control;
   const driver = runBrowser.getDriver();
+  const before = runBrowser.state.content ?? (await runBrowser.readPage());
+  let hasSuggestions = false;
   const result = await observeEffects(runBrowser, async () => {
     const action = { kind, elementId, value };
     const outcome = await driver.sendCommand('performAction', action, { documentId });
     if (outcome.kind === 'refused') return outcome;
     runBrowser.state.hasEnteredData = true;
     await driver.waitForPageIdle(documentId);
+    if (!outcome.isFocused || driver.getOrigin(documentId) === null) return undefined;
+
+    // Leaving a field makes the page validate it, but also closes its suggestions.
+    hasSuggestions = hasNewControl(before, await driver.readPage());
+    if (hasSuggestions || fill.control.role === 'combobox') return undefined;
+    await driver.sendCommand('blurField', null, { documentId });
+    await driver.waitForPageIdle(documentId);
     return undefined;
   });
-  if (result.isError || result.isLast) return result;
+  if (result.isError) return result;
+  if (result.isLast)
+    return hasSuggestions ? { ...result, summary: 'Suggestions appeared' } : result;
 
   const field = runBrowser.state.content?.items.find(
     (item) =>
@@ -27,13 +39,22 @@ export async function executeFill(
   );
   const isRejected =
     field?.kind === 'control' && !field.options && !containsValue(field.value ?? '', value);
-  if (!isRejected) return { text: 'Done.', summary: 'Accepted' };
+  if (!isRejected) return { ...result, summary: kind === 'select' ? 'Selected' : 'Filled in' };
   return {
     text: 'The field did not keep the value. Dates are YYYY-MM-DD and times HH:MM in native fields.',
     summary: 'The page changed or refused it',
     pageDetail: `The field holds ${JSON.stringify(field.value ?? '')}`,
     isError: true,
   };
+}
+
+function hasNewControl(before: PageContent, after: PageContent): boolean {
+  const listControlKeys = ({ items }: PageContent): string[] =>
+    items.flatMap((item) =>
+      item.kind === 'control' ? `${item.documentId}:${item.elementId}` : [],
+    );
+  const previousKeys = new Set(listControlKeys(before));
+  return listControlKeys(after).some((key) => !previousKeys.has(key));
 }
 
 /** An input mask may add punctuation and a prefix. */

@@ -11,6 +11,7 @@ export async function observeEffects(
   performAction: () => Promise<ActionRefusal | undefined>,
 ): Promise<ActionResult> {
   const before = runBrowser.state.content ?? (await runBrowser.readPage());
+  const noticeCount = runBrowser.state.notices.length;
   const refusal = await performAction();
   if (refusal) return createRefusalResult(refusal);
 
@@ -21,9 +22,15 @@ export async function observeEffects(
   if (!hasDialog(before) && hasDialog(after)) {
     return { text: 'Done.', summary: 'A panel opened', isLast: true };
   }
-  return JSON.stringify(before.items) === JSON.stringify(after.items)
-    ? { text: 'Done, with no visible effect.', summary: 'Nothing changed' }
-    : { text: 'Done.', summary: 'The page updated' };
+  if (runBrowser.getDriver().isBusy()) {
+    return { text: 'Done; the page is still loading.', summary: 'The page is still loading' };
+  }
+  if (JSON.stringify(before.items) !== JSON.stringify(after.items)) {
+    return { text: 'Done.', summary: 'The page updated' };
+  }
+  return runBrowser.state.notices.length > noticeCount
+    ? { text: 'Done.', summary: 'The page responded' }
+    : { text: 'Done, with no visible effect.', summary: 'Nothing changed', hasNoEffect: true };
 }
 
 function hasDialog({ items }: PageContent): boolean {

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import type { StepDescription } from '../../runs/RunStep';
 import type { ToolAction } from '../../tools/Tool';
+import type { ScrollInput } from '../actionProtocol';
 import { PageError } from '../driver/PageError';
 import { planManualControl, planTargetAction } from '../policy/planTargetAction';
+import type { ReferencedControl } from '../snapshot/createReferenceTable';
 import type { ActionResult } from './ActionResult';
 import { describeStep } from './describeStep';
+import { navigateBack } from './navigateBack';
 import { observeEffects } from './observeEffects';
 import type { RunBrowser } from './RunBrowser';
 
@@ -35,7 +38,6 @@ type Plan = ToolAction<ActionResult>;
 /** Returns the step for one action, or null when its `ref` is unknown. It changes nothing. */
 export async function planAction(runBrowser: RunBrowser, input: ActionInput): Promise<Plan | null> {
   const { action, ref, value = '' } = input;
-  const driver = runBrowser.getDriver();
   const control = ref === undefined ? undefined : runBrowser.snapshots.references.findControl(ref);
   const planAllowed = (step: StepDescription, perform: () => Promise<unknown>): Plan => ({
     step,
@@ -47,7 +49,9 @@ export async function planAction(runBrowser: RunBrowser, input: ActionInput): Pr
     case 'hand_over':
       return planManualControl(runBrowser, 'user_request');
     case 'back':
-      return planAllowed(describeStep('open', 'Went back', 'Going back'), driver.navigateBack);
+      return planAllowed(describeStep('open', 'Went back', 'Going back'), () =>
+        navigateBack(runBrowser),
+      );
     case 'wait':
       return planAllowed(describeStep('wait', 'Waited for the page', 'Waiting for the page'), () =>
         waitForChange(runBrowser),
@@ -55,11 +59,12 @@ export async function planAction(runBrowser: RunBrowser, input: ActionInput): Pr
     case 'scroll': {
       const direction = value === 'up' ? 'up' : 'down';
       const step = describeStep('scroll', `Scrolled ${direction}`, `Scrolling ${direction}`);
-      return planAllowed(step, async () => {
-        const scroll = { kind: action, elementId: control?.elementId, direction } as const;
-        await driver.sendCommand('performAction', scroll, { documentId: control?.documentId });
-        await driver.waitForPageIdle(control?.documentId);
-      });
+      if (ref !== undefined && !control) return null;
+      return {
+        step,
+        authorizations: [],
+        execute: () => scrollPage(runBrowser, direction, control),
+      };
     }
     default:
       if (!control) return null;
@@ -70,6 +75,23 @@ export async function planAction(runBrowser: RunBrowser, input: ActionInput): Pr
         isMarkedFinal: input.final ?? false,
       });
   }
+}
+
+function scrollPage(
+  runBrowser: RunBrowser,
+  direction: ScrollInput['direction'],
+  control?: ReferencedControl,
+): Promise<ActionResult> {
+  const driver = runBrowser.getDriver();
+  return observeEffects(runBrowser, async () => {
+    const input = { elementId: control?.elementId, direction };
+    const outcome = await driver.sendCommand('scrollPage', input, {
+      documentId: control?.documentId,
+    });
+    if (outcome.kind === 'refused') return outcome;
+    await driver.waitForPageIdle(control?.documentId);
+    return undefined;
+  });
 }
 
 async function waitForChange(runBrowser: RunBrowser): Promise<void> {

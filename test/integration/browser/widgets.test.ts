@@ -1,0 +1,4 @@
+import { setUpBrowserHarness } from './setUpBrowserHarness';
+import { defineWidgetTests } from './widgets/defineWidgetTests';
+
+defineWidgetTests(setUpBrowserHarness());
