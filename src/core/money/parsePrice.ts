@@ -2,7 +2,7 @@ import { CURRENCY_CODE_PATTERN, MARKER_PATTERN, resolveCurrency } from './curren
 import { getCurrencyExponent } from './getCurrencyExponent';
 import type { Money } from './Money';
 
-const NUMBER = String.raw`(\d+(?:[.,'’٫٬]\d+|\s\d{3}(?!\d)|[.,] \d{2}$)*|(?<![\p{L}\d.])\.\d+)`;
+const NUMBER = String.raw`(\d+(?:[.,'’٫٬]\d+|\s\d{3}(?!\d)|[.,] \d{2}(?=$| ?\p{Sc}(?! ?\d)))*|(?<![\p{L}\d.])\.\d+)`;
 const PREFIXED_PRICE = new RegExp(
   String.raw`(${MARKER_PATTERN})(?:\.(?=\s|\d{3}))?\s*${NUMBER}(?:\s(${CURRENCY_CODE_PATTERN})(?!\s*\d))?`,
   'u',
@@ -10,6 +10,8 @@ const PREFIXED_PRICE = new RegExp(
 const SUFFIXED_PRICE = new RegExp(String.raw`${NUMBER}(?:[.,]-)?\s*(${MARKER_PATTERN})`, 'u');
 const BARE_NUMBER = new RegExp(String.raw`${NUMBER}(?![\d.,]*\s*%)`, 'u');
 const MARKER_AS_SEPARATOR = /(\d)\s?€\s?(\d{2})(?![\d.,]|\s*[€%])/;
+const FREE = /^free\W*$/i;
+const FORMER_PRICE = /\bwas\b.{1,20}\bnow\b/i;
 const DATE = /\b\d{1,2}[./]\d{1,2}[./]\d{4}\b/g;
 
 /** Converts Arabic-Indic digits, removes direction marks and rewrites "35€99" as "35,99 €". */
@@ -65,7 +67,8 @@ export function toMinorUnits(decimal: string, exponent: number): number {
 
 /** Returns the first amount in `text` as a decimal, with or without a currency, or null. */
 export function parseAmount(text: string): string | null {
-  const normalizedText = normalizePriceText(text).replace(DATE, '');
+  const normalizedText = normalizePriceText(text).replace(DATE, '').replace(FORMER_PRICE, '');
+  if (FREE.test(normalizedText)) return '0';
   const marked = findMarkedNumber(normalizedText);
   if (marked)
     return toDecimal(marked.numberText, getCurrencyExponent(resolveCurrency(marked.marker)));

@@ -2,7 +2,7 @@ import type { PriceCandidate, ProductFacts, StructuredOffer } from '../browser/p
 import { isCurrencyCode, resolveCurrency } from '../money/currencyMarkers';
 import { getCurrencyExponent } from '../money/getCurrencyExponent';
 import type { Money } from '../money/Money';
-import { toMinorUnits, toMoney } from '../money/parsePrice';
+import { parseAmount, toMinorUnits, toMoney } from '../money/parsePrice';
 import { scoreCandidate } from './scoreCandidate';
 
 export interface RankedPrice {
@@ -17,7 +17,8 @@ const STRUCTURED_MATCH_SCORE = 3;
 export function isOfferPrice({ price }: StructuredOffer, money: Money): boolean {
   return (
     toMinorUnits(price, getCurrencyExponent(money.currency)) === money.amountMinor ||
-    toMoney(price.replace(/^\D+|\D+$/g, ''), money.currency)?.amountMinor === money.amountMinor
+    toMinorUnits(parseAmount(price) ?? '0', getCurrencyExponent(money.currency)) ===
+      money.amountMinor
   );
 }
 

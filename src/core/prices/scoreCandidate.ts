@@ -5,18 +5,18 @@ type TextField = 'textBefore' | 'textAfter' | 'nearNames' | 'farNames';
 const FORMER_PRICE_LABEL =
   /(\b(was|rrp|msrp|uvp|pvp?r|list|regular|reg|original|orig|retail|compare at|before|antes|statt|avant|prima|normal|běžná|bežná|redna)\b|старая|定価|原價|原价|정가)[^\d]{0,14}$/i;
 const OTHER_AMOUNT_LABEL =
-  /(\b(shipping|postage|delivery|over|above|save|saving|savings|spend|deposit|fee|used|refurbished|pre-owned|approx\w*|estimate|subtotal|versand\w*|sparen|gebraucht|livraison|économie|environ|envío|ahorr\w+|portes|poupe|spedizione|risparm\w+|circa|doprava|ušetří\w+|payments of|instal+ments of|as low as)\b|доставка|экономия|скидка|送料|運費|运费|배송비|\d\s?x)[^\d]{0,14}$/i;
+  /(\b(shipping|postage|delivery|over|above|save|saving|savings|spend|deposit|fee|used|refurbished|pre-owned|approx\w*|estimate|subtotal|versand\w*|sparen|gebraucht|livraison|économie|environ|envío|ahorr\w+|portes|poupe|spedizione|risparm\w+|circa|doprava|ušetří\w+|payments of|instal+ments of|as low as)\b|доставка|экономия|скидка|送料|運費|运费|배송비|省|割引|할인(?!가)|쿠폰|\d\s?x)[^\d]{0,14}$/i;
 const OTHER_AMOUNT_SUFFIX =
   /^\W{0,2}(\/|per |a |pro |par |al |por |в )\s?(mo\b|month|week|monat|mois|mes|mês|мес|kg|100|l\b|oz|lb)|^\W{0,2}(off|shipping|postage|delivery|discount|cashback|monthly|used|rabatt|versand|de descuento|de réduction)\b/i;
-const NET_PRICE_LABEL = /\b(ex(cl)?\.? ?(vat|tax)|netto|ht|bez d[pd][hv]|sin iva|sem iva)\b/i;
+const NET_PRICE_LABEL = /\b(ex(cl)?\.? ?(vat|tax)|netto|ht|br?ez (dph|ddv|pdv)|sin iva|sem iva)\b/i;
 
 /** Each rule adds its weight when the pattern matches the field. */
 const RULES: [TextField, RegExp, number][] = [
   ['nearNames', /price|prix|preis|precio|pre[cç]o|prezzo|cena|prijs|amount/i, 2],
-  ['nearNames', /\b(sale|special|current|final|now|new|actual|offer|our|main)\b/i, 1],
+  ['nearNames', /(\b|price)(sale|special|current|final|now|new|actual|offer|our|main)\b/i, 1],
   [
     'nearNames',
-    /\b(old|was|regular|original|compare|strike\w*|crossed|before|previous|rrp|msrp|list price|retail)\b/i,
+    /(\b|price)(old|was|regular|original|compare|strike\w*|crossed|before|previous|rrp|msrp|list price|retail)\b/i,
     -2.5,
   ],
   [
@@ -41,7 +41,7 @@ const RULES: [TextField, RegExp, number][] = [
 ];
 
 const LISTING_SCORE = -5;
-const NET_PRICE_SCORE = -1.5;
+const NET_PRICE_SCORE = -4;
 const PROSE_SCORE = -1.5;
 const PROSE_LENGTH = 50;
 

@@ -1,6 +1,6 @@
 import type { RankedPrice } from './rankPrices';
 
-const MIN_SCORE = 2;
+const MIN_SCORE = 1.5;
 const MIN_MARGIN = 0.75;
 
 function isSameMoney({ money: first }: RankedPrice, { money: second }: RankedPrice): boolean {
