@@ -157,6 +157,7 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
     startRun,
     startPageRun,
     getBrowser,
+    getSites: () => sites,
     getLivePage: () => [...getBrowser().sessions.values()].at(-1)!.page,
     /** Returns the form bodies that the sites received by POST at `path` during this test. */
     listPosts: (path: string) =>
