@@ -15,6 +15,8 @@ async function captureImage(html: string): Promise<string> {
   );
   await run.waitForState('succeeded');
   const [image] = (await run.listParts()).flatMap((part) => ('image' in part && part.image) || []);
+  // RxDB limits the open collections of a process, and a test captures two images.
+  await run.services.closeServices();
   return Buffer.from(await run.services.platform.fileStorage.readBytes(image!.path)).toString(
     'base64',
   );
