@@ -1,4 +1,3 @@
-import { firstValueFrom } from 'rxjs';
 import type { Services } from '../../src/core/services/Services';
 import { BUDGET_SHEET, REPORT_MARKDOWN, SAMPLE_SLIDES } from '../documents/sampleDocuments';
 
@@ -16,7 +15,7 @@ const RESERVATION_EVENT = [
 ].join('\r\n');
 
 export async function loadSampleFiles({ files, device }: Services): Promise<void> {
-  if ((await firstValueFrom(files.observeFiles())).length > 0) return;
+  if (await files.findFileByName('Reservation.ics')) return;
   const path = 'downloads/sample.ics';
   await device.fileStorage.writeBytes(path, new TextEncoder().encode(RESERVATION_EVENT));
   const url = 'https://osterialuna.example/reservation.ics';
