@@ -18,6 +18,7 @@ import { createTaskTool } from '../core/tasks/createTaskTool';
 import { createToolServerService } from '../core/mcp/createToolServerService';
 import { createDocumentTools } from '../core/documents/createDocumentTools';
 import { createFileServices } from '../core/files/createFileServices';
+import { createDownloadCollector } from '../core/files/createDownloadCollector';
 
 /** The composition root. It imports no React Native module, so that Node can run it. */
 export async function createServices(
@@ -34,7 +35,8 @@ export async function createServices(
   await chats.completePendingDeletions();
   const toolServers = createToolServerService(base);
   const { files, attachments } = createFileServices(base);
-  const browserTools = createBrowserTools(base);
+  const downloads = createDownloadCollector(files);
+  const browserTools = downloads.reportDownloads(createBrowserTools({ ...base, downloads }));
   const runs: RunService = await createRunService({
     database,
     chats,

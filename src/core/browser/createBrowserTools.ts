@@ -14,12 +14,14 @@ import { createRunBrowser } from './tools/createRunBrowser';
 import { createSearchWebTool } from './tools/createSearchWebTool';
 import { createViewPageTool } from './tools/createViewPageTool';
 import type { RunBrowser } from './tools/RunBrowser';
+import type { DownloadCollector } from '../files/createDownloadCollector';
 
 export interface BrowserToolDependencies {
   platform: Platform;
   settings: SettingsService;
   auditLog: AuditLog;
   database: Database;
+  downloads: DownloadCollector;
 }
 
 export function createBrowserTools(dependencies: BrowserToolDependencies): ToolSource {
@@ -31,7 +33,10 @@ export function createBrowserTools(dependencies: BrowserToolDependencies): ToolS
   function getRunBrowser(context: ToolContext): RunBrowser {
     const runBrowser =
       runBrowsers.get(context) ??
-      createRunBrowser({ platform, settings, auditLog, pageOpener }, context);
+      createRunBrowser(
+        { downloads: dependencies.downloads, platform, settings, auditLog, pageOpener },
+        context,
+      );
     runBrowsers.set(context, runBrowser);
     return runBrowser;
   }

@@ -4,6 +4,7 @@ import type { SettingsService } from '../../settings/SettingsService';
 import type { ToolContext } from '../../tools/Tool';
 import type { PageContent, PageDriver } from '../driver/PageDriver';
 import type { SnapshotWriter } from '../snapshot/createSnapshotWriter';
+import type { DownloadCollector } from '../../files/createDownloadCollector';
 
 export interface RunBrowserState {
   driver: PageDriver | null;
@@ -24,6 +25,7 @@ export interface RunBrowserState {
 
 /** The browser of one run, which its tools share. */
 export interface RunBrowser {
+  readonly downloads: DownloadCollector;
   readonly platform: Platform;
   readonly settings: SettingsService;
   readonly context: ToolContext;

@@ -14,6 +14,7 @@ import { describeBrowserEvent } from './describeBrowserEvent';
 import type { RunBrowser, RunBrowserState } from './RunBrowser';
 
 export interface RunBrowserDependencies {
+  downloads: RunBrowser['downloads'];
   platform: Platform;
   settings: SettingsService;
   auditLog: AuditLog;
@@ -23,7 +24,7 @@ export interface RunBrowserDependencies {
 const MAX_NOTICE_COUNT = 5;
 
 export function createRunBrowser(
-  { platform, settings, auditLog, pageOpener }: RunBrowserDependencies,
+  { downloads, platform, settings, auditLog, pageOpener }: RunBrowserDependencies,
   context: ToolContext,
 ): RunBrowser {
   const state = createInitialState();
@@ -35,6 +36,7 @@ export function createRunBrowser(
   }
 
   const runBrowser: RunBrowser = {
+    downloads,
     platform,
     settings,
     context,
@@ -134,6 +136,7 @@ function createDriver(
     runId: context.runId,
     answerDialog: (dialog) => answerDialog(runBrowser, dialog),
     onEvent(event) {
+      if (event.kind === 'download') runBrowser.downloads.collectDownload(event, context);
       if (state.isUserInControl) return;
       if (event.kind === 'navigation_blocked' && event.isMainFrame)
         state.hasBlockedNavigation = true;
