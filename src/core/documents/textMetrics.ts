@@ -1,5 +1,6 @@
 const FULL_WIDTH_PATTERN =
   /[\u1100-\u11FF\u2190-\uD7FF\uF900-\uFAFF\uFF00-\uFFEF\u{10000}-\u{10FFFF}]/u;
+const QUANTITY_PATTERN = /^[-+−]?\p{Sc}? ?\d[\d.,' ]*(?:[%\p{Sc}]|\p{L}{1,7})?$/u;
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08FF]/u;
 
 function estimateCharacterWidth(character: string): number {
@@ -48,12 +49,10 @@ export function distributeColumnWidths(rows: readonly string[][], totalWidth: nu
   return weights.map((weight) => (weight / totalWeight) * totalWidth);
 }
 
-/** True when each filled cell below the header is a number, an amount or a percentage. */
+/** True when each filled cell below the header is a number, with or without a unit. */
 export function isNumericColumn(rows: readonly string[][], columnIndex: number): boolean {
   const cells = rows.slice(1).flatMap((row) => row[columnIndex] || []);
-  return (
-    cells.length > 0 && cells.every((cell) => /^[-+−]?\p{Sc}? ?\d[\d.,' ]*[%\p{Sc}]?$/u.test(cell))
-  );
+  return cells.length > 0 && cells.every((cell) => QUANTITY_PATTERN.test(cell));
 }
 
 /** True when the first letter belongs to a right-to-left script. */

@@ -21,6 +21,8 @@ export function lexMarkdown(markdown: string): MarkedToken[] {
   const tokens = Lexer.lex(markdown, { gfm: true, breaks: true });
   void walkTokens(tokens, (token) => {
     if (token.type === 'table') alignNumericColumns(token as Tokens.Table);
+    // After an inline `<code>` or `<pre>` tag the lexer marks text as safe to emit unescaped.
+    if (token.type === 'text') token.escaped = false;
   });
   return tokens as MarkedToken[];
 }

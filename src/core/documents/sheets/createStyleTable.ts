@@ -3,6 +3,8 @@ import { escapeMarkup } from '../escapeMarkup';
 
 export const SPREADSHEET_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 const FIRST_CUSTOM_FORMAT_ID = 164;
+/** A space as wide as two letters. LibreOffice applies an indent to numbers inconsistently. */
+const NUMBER_PADDING = '_W_W';
 
 /** Indexes into the fonts, fills and borders of `createStylesXml`. */
 const ROW_STYLES = {
@@ -30,9 +32,12 @@ export function createStyleTable(): StyleTable {
   const cellFormats = new Map([['<xf numFmtId="0" fontId="0" fillId="0" borderId="0"/>', 0]]);
   return {
     getStyleIndex(rowKind, formatCode, alignment) {
-      const formatId = FIRST_CUSTOM_FORMAT_ID + internKey(formatCodes, formatCode);
+      const isNumber = rowKind !== 'header' && alignment === 'right';
+      const paddedCode = isNumber ? formatCode + NUMBER_PADDING : formatCode;
+      const formatId = FIRST_CUSTOM_FORMAT_ID + internKey(formatCodes, paddedCode);
       // The header's larger indent keeps its text clear of the filter button.
-      const indent = rowKind === 'header' && alignment === 'right' ? 2 : 1;
+      const textIndent = alignment === 'right' ? 2 : 1;
+      const indent = isNumber ? 0 : textIndent;
       return internKey(
         cellFormats,
         `<xf numFmtId="${formatId}" ${ROW_STYLES[rowKind]} xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1"><alignment horizontal="${alignment}" vertical="center" wrapText="1" indent="${indent}"/></xf>`,

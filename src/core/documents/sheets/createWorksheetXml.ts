@@ -15,7 +15,7 @@ import { isNumericType, type Cell } from './workbookSchema';
 const DIGIT_WIDTH = 0.556;
 const MAX_TEXT_WIDTH = 28;
 const MAX_HEADER_WIDTH = 14;
-const CELL_PADDING_DIGITS = 4;
+const CELL_PADDING_DIGITS = 5;
 const FILTER_BUTTON_WIDTH = 1.5;
 const MAX_PORTRAIT_DIGITS = 95;
 const LINE_HEIGHT = 13;

@@ -79,8 +79,8 @@ function addText(
   slide.addText(text, { ...options, ...getDirection(text), fontSize });
 }
 
-function addBullets(slide: PptxGenJS.Slide, bullets: readonly string[]): void {
-  const { fontSize, indent, spacing } = BULLET_STYLE;
+function addBullets(slide: PptxGenJS.Slide, bullets: readonly string[], fontSize: number): void {
+  const { indent, spacing } = BULLET_STYLE;
   const paragraphs = bullets.map((text) => ({
     text: text.replace(/\n/g, ' '),
     options: {
@@ -168,7 +168,7 @@ function addPage(presentation: PptxGenJS, { title, subtitle, body, notes }: Slid
     };
     addText(slide, subtitle, body.kind === 'cover' ? { placeholder: 'body' } : lineOptions);
   }
-  if (body.kind === 'bullets') addBullets(slide, body.bullets);
+  if (body.kind === 'bullets') addBullets(slide, body.bullets, body.fontSize);
   if (body.kind === 'table') addTable(slide, body);
   if (body.kind === 'chart') addChart(slide, body.chart);
   if (notes) slide.addNotes(notes);

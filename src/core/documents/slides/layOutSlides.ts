@@ -17,7 +17,12 @@ export const FRAMES = {
   body: { x: 60, y: 144, width: 840, height: 346 },
 } satisfies Record<string, Frame>;
 
-export const BULLET_STYLE = { fontSize: 22, indent: 24, spacing: 14 };
+export const BULLET_STYLE = { indent: 28, spacing: 18 };
+/** Largest first. The last is used when the body needs several slides anyway. */
+const BULLET_FONT_SIZES = [28, 24, 20];
+const TABLE_FONT_SIZES = [24, 20, 16, 13];
+/** In em. It spreads a short table over the slide. */
+const MIN_ROW_HEIGHT = 2.5;
 export const TABLE_CELL_PADDING = { horizontal: 10, vertical: 9 };
 const LINE_HEIGHT = 1.25;
 const MIN_FONT_SIZE = 10;
@@ -38,7 +43,7 @@ export interface TableBody {
 
 export type SlideBody =
   | { kind: 'cover' }
-  | { kind: 'bullets'; bullets: string[] }
+  | { kind: 'bullets'; bullets: string[]; fontSize: number }
   | { kind: 'chart'; chart: Chart }
   | TableBody;
 
@@ -54,15 +59,17 @@ function estimateHeight(text: string, fontSize: number, width: number): number {
   return estimateLineCount(text, width / fontSize) * fontSize * LINE_HEIGHT;
 }
 
-function createOverflowError(text: string): Error {
-  return new Error(`Text does not fit on a slide. Shorten: ${JSON.stringify(text.slice(0, 60))}`);
+class SlideOverflowError extends Error {
+  constructor(text: string) {
+    super(`Text does not fit on a slide. Shorten: ${JSON.stringify(text.slice(0, 60))}`);
+  }
 }
 
 function fitText(text: string, frame: Frame, maxFontSize: number): FittedText {
   for (let fontSize = maxFontSize; fontSize >= MIN_FONT_SIZE; fontSize -= 2) {
     if (estimateHeight(text, fontSize, frame.width) <= frame.height) return { text, fontSize };
   }
-  throw createOverflowError(text);
+  throw new SlideOverflowError(text);
 }
 
 /** Groups consecutive items so that the heights of each group add up to at most `maxHeight`. */
@@ -73,7 +80,7 @@ function paginate<Item extends { text: string; height: number }>(
   const pages: Item[][] = [];
   let usedHeight = Infinity;
   for (const item of items) {
-    if (item.height > maxHeight) throw createOverflowError(item.text);
+    if (item.height > maxHeight) throw new SlideOverflowError(item.text);
     if (usedHeight + item.height > maxHeight) {
       pages.push([]);
       usedHeight = 0;
@@ -84,21 +91,37 @@ function paginate<Item extends { text: string; height: number }>(
   return pages;
 }
 
-function layOutBullets(bullets: readonly string[]): SlideBody[] {
-  const { fontSize, indent, spacing } = BULLET_STYLE;
+/** Uses the largest font size at which the body takes one slide, or else the smallest. */
+function fitBody(
+  fontSizes: readonly number[],
+  layOutBody: (fontSize: number) => SlideBody[],
+): SlideBody[] {
+  for (const fontSize of fontSizes.slice(0, -1)) {
+    try {
+      const bodies = layOutBody(fontSize);
+      if (bodies.length <= 1) return bodies;
+    } catch (error) {
+      if (!(error instanceof SlideOverflowError)) throw error;
+    }
+  }
+  return layOutBody(Math.min(...fontSizes));
+}
+
+function layOutBullets(bullets: readonly string[], fontSize: number): SlideBody[] {
+  const { indent, spacing } = BULLET_STYLE;
   const items = bullets.map((text) => ({
     text,
     height: estimateHeight(text, fontSize, FRAMES.body.width - indent) + spacing,
   }));
   return paginate(items, FRAMES.body.height).map((page) => ({
     kind: 'bullets',
+    fontSize,
     bullets: page.map(({ text }) => text),
   }));
 }
 
-function layOutTable(rows: string[][]): SlideBody[] {
+function layOutTable(rows: string[][], fontSize: number): SlideBody[] {
   const columnWidths = distributeColumnWidths(rows, FRAMES.body.width);
-  const fontSize = columnWidths.length > 5 || rows.length > 7 ? 13 : 18;
   const [header, ...bodyRows] = rows.map((cells) => {
     const heights = cells.map((cell, index) =>
       estimateHeight(
@@ -107,7 +130,10 @@ function layOutTable(rows: string[][]): SlideBody[] {
         (columnWidths[index] ?? 0) - 2 * TABLE_CELL_PADDING.horizontal,
       ),
     );
-    const height = Math.max(...heights) + 2 * TABLE_CELL_PADDING.vertical;
+    const height = Math.max(
+      Math.max(...heights) + 2 * TABLE_CELL_PADDING.vertical,
+      MIN_ROW_HEIGHT * fontSize,
+    );
     return { cells, text: cells.join(' '), height };
   });
   if (!header) return [];
@@ -123,8 +149,8 @@ function layOutTable(rows: string[][]): SlideBody[] {
 function layOutSlide({ title, subtitle, bullets, table, chart, notes }: Slide): SlidePage[] {
   const bodies: SlideBody[] = [
     ...(chart ? [{ kind: 'chart' as const, chart }] : []),
-    ...layOutTable(table ?? []),
-    ...layOutBullets(bullets ?? []),
+    ...fitBody(TABLE_FONT_SIZES, (fontSize) => layOutTable(table ?? [], fontSize)),
+    ...fitBody(BULLET_FONT_SIZES, (fontSize) => layOutBullets(bullets ?? [], fontSize)),
   ];
   if (bodies.length === 0) {
     return [

@@ -44,7 +44,9 @@ export function SlideView({ page, width }: { page: SlidePage; width: number }): 
           </View>
         )}
         <View style={toFrameStyle(FRAMES.body)}>
-          {body.kind === 'bullets' && <SlideBullets bullets={body.bullets} />}
+          {body.kind === 'bullets' && (
+            <SlideBullets bullets={body.bullets} fontSize={body.fontSize} />
+          )}
           {body.kind === 'table' && <SlideTable table={body} />}
           {body.kind === 'chart' && <SlideChart chart={body.chart} />}
         </View>
@@ -53,8 +55,14 @@ export function SlideView({ page, width }: { page: SlidePage; width: number }): 
   );
 }
 
-function SlideBullets({ bullets }: { bullets: string[] }): ReactElement[] {
-  const { fontSize, indent, spacing } = BULLET_STYLE;
+function SlideBullets({
+  bullets,
+  fontSize,
+}: {
+  bullets: string[];
+  fontSize: number;
+}): ReactElement[] {
+  const { indent, spacing } = BULLET_STYLE;
   return bullets.map((text, index) => (
     <View key={index} style={[styles.row, { marginBottom: spacing }]}>
       <SlideText fontSize={fontSize} style={{ width: indent }}>
