@@ -94,9 +94,15 @@ const buyProductScenario: Scenario = {
       return [buildToolCall('open_page', { url: findUrl(userText) ?? TRAIL_RUNNERS_URL })];
     const page = readScriptedPage(toolCalls);
     if (findControl(page, 'link', /checkout/i)) {
+      const price = /\$\d+\.\d{2}/.exec(page.textLines.join('\n'))?.[0] ?? 'the listed price';
+      const limit = /still \$([\d.]+)/.exec(userText)?.[1];
+      const warning =
+        Number(price.slice(1)) > Number(limit)
+          ? `, which is more than the $${limit} you asked for`
+          : '';
       return [
         buildText(
-          `It’s in your cart, and nothing has been paid. [Go to checkout](${new URL('/checkout', page.url).href})`,
+          `It’s in your cart at **${price}**${warning}. Nothing has been paid. [Go to checkout](${new URL('/checkout', page.url).href})`,
         ),
       ];
     }

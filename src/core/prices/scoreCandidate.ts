@@ -31,7 +31,7 @@ const RULES: [TextField, RegExp, number][] = [
   ],
   [
     'textBefore',
-    /\b(price|now|sale|only|preis|prix|precio|preço|prezzo|cena)\W{0,3}$|(цена|価格|售價|价格)\W{0,3}$/i,
+    /\b(price|now|sale|only|preis|prix|precio|preço|prezzo|cena)\W{0,3}$|(цена|価格|价格|[價价])\W{0,3}$/i,
     1,
   ],
   ['textBefore', FORMER_PRICE_LABEL, -4],

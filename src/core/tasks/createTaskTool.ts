@@ -56,7 +56,7 @@ function createConsent(input: TaskInput, locale: string): ConsentRequest {
   const usesModel = input.conditions.some(({ kind }) => kind === 'description');
   const details = [
     { label: 'Watch', value: [input.title, input.variant].filter(Boolean).join(', ') },
-    { label: 'Page', value: input.url?.replace(/^https:\/\/(www\.)?/, '') ?? '' },
+    { label: 'Page', value: input.url?.replace(/^https:\/\/(www\.)?|\/$/g, '') ?? '' },
     { label: 'Instruction', value: usesModel ? input.instruction : '' },
     { label: 'Tell me when', value: describeConditions(input.conditions, undefined, locale) },
     { label: 'Checks', value: describeSchedule(input.schedule, locale) },

@@ -42,7 +42,10 @@ export function describeConditions(
     .map((condition) =>
       match(condition)
         .with({ kind: 'price_drop' }, () => 'the price drops')
-        .with({ kind: 'price_below' }, ({ limit }) => `below ${formatLimit(limit)}`)
+        .with(
+          { kind: 'price_below' },
+          ({ limit }) => `${currency ? '' : 'the price is '}below ${formatLimit(limit)}`,
+        )
         .with({ kind: 'back_in_stock' }, () => 'back in stock')
         .with({ kind: 'description' }, ({ description }) => description)
         .exhaustive(),

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { checkUrl } from '../../core/browser/policy/checkUrl';
-import { parseAmount } from '../../core/money/parsePrice';
 import { DEFAULT_SCHEDULE, scheduleSchema } from '../../core/tasks/Schedule';
 import {
   findCondition,
@@ -45,9 +44,10 @@ function getUrl({ url, instruction }: TaskFormValues): string | null {
   return check.kind === 'allowed' ? check.url : null;
 }
 
+/** Refuses "1,299", which is 1299 in some locales and 1.299 in others. */
 function getLimit({ limit }: TaskFormValues): string | null {
-  const amount = limit.includes('-') ? null : parseAmount(limit.replace(/^,/, '0,'));
-  return Number(amount) > 0 ? amount : null;
+  const amount = limit.replace(/[\p{Sc}\s]/gu, '').replace(',', '.');
+  return /^\d{1,12}(\.\d{1,2})?$/.test(amount) && Number(amount) > 0 ? amount : null;
 }
 
 function listConditions(values: TaskFormValues): Condition[] {
@@ -95,7 +95,8 @@ export const taskFormSchema = fieldsSchema
         values.url ? 'Enter a link such as shop.com/shoes' : 'Add the product’s link',
       );
     }
-    if (values.hasPriceLimit && !getLimit(values)) addIssue('limit', 'Enter an amount, such as 40');
+    if (values.hasPriceLimit && !getLimit(values))
+      addIssue('limit', 'Enter an amount such as 40 or 1299.50');
     if (listConditions(values).length === 0) addIssue('hasDescription', 'Choose at least one');
     const dayIssue = scheduleSchema.shape.dayOfMonth.safeParse(Number(values.dayOfMonth)).error
       ?.issues[0];

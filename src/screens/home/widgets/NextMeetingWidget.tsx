@@ -94,7 +94,7 @@ function Meeting({
             {title || 'Untitled event'}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {[timeText, location].filter(Boolean).join(' · ')}
+            {[timeText, location].filter(Boolean).join(widget.size === 'wide' ? ' · ' : '\n')}
           </Text>
         </View>
         {departure.kind === 'maps_disabled' && (

@@ -18,7 +18,7 @@ interface WidgetCardProps extends WidgetProps {
   children: ReactNode;
 }
 
-const SMALL_MIN_HEIGHT = 136;
+const SMALL_MIN_HEIGHT = 148;
 
 export function WidgetCard({
   widget,
