@@ -1,8 +1,13 @@
 import { createScriptedReply } from './createScriptedReply';
 import { estimateUsage } from './estimateUsage';
-import { parseGeminiRequest } from './parseGeminiRequest';
-import type { ReplyPart } from './replyBuilders';
+import { toMessagePart } from './replyBuilders';
 import type { Script } from './Scenario';
+import { anthropicFormat } from './wire/anthropicFormat';
+import { chatCompletionsFormat } from './wire/chatCompletionsFormat';
+import { createModelList } from './wire/createModelList';
+import { geminiFormat } from './wire/geminiFormat';
+import { responsesFormat } from './wire/responsesFormat';
+import type { WireFormat, WirePart } from './wire/WireFormat';
 
 export interface ScriptedProviderOptions {
   script?: Script;
@@ -10,68 +15,56 @@ export interface ScriptedProviderOptions {
   chunkDelayMs?: number;
 }
 
-const MODELS = [
-  { name: 'models/gemini-3.8-flash', displayName: 'Gemini 3.8 Flash' },
-  { name: 'models/gemini-3.5-flash-lite', displayName: 'Gemini 3.5 Flash-Lite' },
-].map((model) => ({
-  ...model,
-  inputTokenLimit: 1_048_576,
-  outputTokenLimit: 65_536,
-  supportedGenerationMethods: ['generateContent'],
-}));
+const FORMATS_BY_PATH_SUFFIX: [string, WireFormat][] = [
+  [':streamGenerateContent', geminiFormat],
+  ['/chat/completions', chatCompletionsFormat],
+  ['/responses', responsesFormat],
+  ['/messages', anthropicFormat],
+];
 
-const INVALID_KEY_ERROR = {
+const GEMINI_KEY_ERROR = {
   code: 400,
   message: 'API key not valid. Please pass a valid API key.',
   status: 'INVALID_ARGUMENT',
   details: [{ '@type': 'type.googleapis.com/google.rpc.ErrorInfo', reason: 'API_KEY_INVALID' }],
 };
 
-/** An in-process stand-in for Gemini's HTTP API. It rejects a key that starts with `bad`. */
+function findKeyRejection(headers: Headers): Response | null {
+  if (headers.get('x-goog-api-key')?.startsWith('bad'))
+    return Response.json({ error: GEMINI_KEY_ERROR }, { status: 400 });
+  const apiKey = headers.get('x-api-key') ?? headers.get('authorization')?.replace('Bearer ', '');
+  const error = { type: 'authentication_error', message: 'Invalid API key' };
+  return apiKey?.startsWith('bad') ? Response.json({ error }, { status: 401 }) : null;
+}
+
+/** An in-process fake of every provider's HTTP API. It rejects a key that starts with `bad`. */
 export function createScriptedProviderFetch(options: ScriptedProviderOptions = {}): typeof fetch {
   const { script = createScriptedReply, chunkDelayMs = 0 } = options;
   return async (input, init) => {
     const request = new Request(input, init);
     const { pathname } = new URL(request.url);
-    if (request.headers.get('x-goog-api-key')?.startsWith('bad')) {
-      return Response.json({ error: INVALID_KEY_ERROR }, { status: 400 });
-    }
-    if (pathname.endsWith('/models')) return Response.json({ models: MODELS });
-    if (!pathname.endsWith(':streamGenerateContent')) {
+    const rejection = findKeyRejection(request.headers);
+    if (rejection) return rejection;
+    if (pathname.endsWith('/key')) return Response.json({ data: {} });
+    if (pathname.endsWith('/models'))
+      return Response.json(createModelList(request.url, request.headers.has('x-goog-api-key')));
+    const format = FORMATS_BY_PATH_SUFFIX.find(([suffix]) => pathname.endsWith(suffix))?.[1];
+    if (!format) {
       const error = { code: 404, message: `Unknown path ${pathname}`, status: 'NOT_FOUND' };
       return Response.json({ error }, { status: 404 });
     }
 
-    const modelRequest = parseGeminiRequest(await request.json());
+    const modelRequest = format.parseRequest(await request.json());
     const reply = script(modelRequest);
-    const { inputTokens, outputTokens } = estimateUsage(modelRequest, reply);
-    const chunks = [
-      ...reply.flatMap(toGeminiParts).map((part) => ({ candidates: [createCandidate(part)] })),
-      {
-        candidates: [{ ...createCandidate({ text: '' }), finishReason: 'STOP' }],
-        usageMetadata: {
-          promptTokenCount: inputTokens,
-          candidatesTokenCount: outputTokens,
-          totalTokenCount: inputTokens + outputTokens,
-        },
-      },
-    ];
-    return new Response(createEventStream(chunks, chunkDelayMs, request), {
+    const parts = reply.map(
+      (part, index) =>
+        toMessagePart(part, `call_${modelRequest.messages.length}_${index}`) as WirePart,
+    );
+    const events = format.createEvents(parts, estimateUsage(modelRequest, reply));
+    return new Response(createEventStream(events, chunkDelayMs, request), {
       headers: { 'content-type': 'text/event-stream' },
     });
   };
-}
-
-function createCandidate(part: object): object {
-  return { index: 0, content: { role: 'model', parts: [part] } };
-}
-
-function toGeminiParts(part: ReplyPart): object[] {
-  if (part.kind === 'text') {
-    return (part.text.match(/(\s*\S+){1,3}/g) ?? []).map((text) => ({ text }));
-  }
-  const functionCall = { name: part.toolName, args: part.input };
-  return [{ functionCall, thoughtSignature: 'c2NyaXB0ZWQ=' }];
 }
 
 function createEventStream(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { MessagePart } from '../../src/core/chats/Message';
 import type { ModelMessage, ModelRequest } from '../../src/core/models/ModelClient';
+import { parseTextPart } from './wire/WireFormat';
 
 const jsonObjectSchema = z.record(z.string(), z.unknown());
 
@@ -52,6 +53,5 @@ function convertPart(part: z.infer<typeof partSchema>): MessagePart[] {
     return [{ kind: 'tool_result', callId: name, toolName: name, text, isError: false }];
   }
   if (part.text === undefined) return [];
-  // The app writes its own notes to the model in square brackets.
-  return [{ kind: /^\[.*\]$/s.test(part.text) ? 'context' : 'text', text: part.text }];
+  return [parseTextPart(part.text)];
 }

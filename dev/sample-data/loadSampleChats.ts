@@ -3,6 +3,13 @@ import type { Services } from '../../src/core/services/Services';
 
 const SAMPLE_CHATS = [
   {
+    title: 'Rename holiday photos',
+    question: 'Write a script that numbers my holiday photos',
+    reasoning: 'Sorting by name keeps the camera’s order. Padding keeps 10 after 9.',
+    reply:
+      'This numbers every photo in the `photos` folder:\n\n```python\nfrom pathlib import Path\n\n# Sorted, so the order stays the same\nphotos = sorted(Path("photos").glob("*.jpg"))\nfor number, photo in enumerate(photos, 1):\n    photo.rename(photo.with_stem(f"coast-{number:03}"))\n```\n\nTry it on a copy first. See the [pathlib guide](https://docs.python.org/3/library/pathlib.html) for more.',
+  },
+  {
     title: 'Note to the landlord',
     question: 'Write a short note to my landlord about the dripping kitchen tap',
     reply:
@@ -25,7 +32,7 @@ const SAMPLE_CHATS = [
 export async function loadSampleChats({ chats, device }: Services): Promise<void> {
   const { createUuid } = device.cryptography;
   const existingChats = await firstValueFrom(chats.observeChats(1000));
-  for (const { title, question, reply } of SAMPLE_CHATS) {
+  for (const { title, question, reasoning, reply } of SAMPLE_CHATS) {
     if (existingChats.some((chat) => chat.title === title)) continue;
     const { id: chatId } = await chats.createChat();
     const runId = createUuid();
@@ -38,7 +45,12 @@ export async function loadSampleChats({ chats, device }: Services): Promise<void
         chatId,
         runId,
         role,
-        parts: [{ kind: 'text', text }],
+        parts: [
+          ...(role === 'assistant' && reasoning
+            ? [{ kind: 'reasoning' as const, text: reasoning }]
+            : []),
+          { kind: 'text', text },
+        ],
       });
     }
     await chats.updateChat(chatId, { title });

@@ -1,4 +1,5 @@
-import { lexer, type Token } from 'marked';
+import { decode } from 'html-entities';
+import { lexer, type MarkedToken, type Token } from 'marked';
 
 const PARSED_LENGTH = 600;
 const PREVIEW_LENGTH = 160;
@@ -14,8 +15,16 @@ function toPlainText(tokens: Token[]): string {
 }
 
 function getTokenText(token: Token): string {
-  if (token.type === 'list') return (token.items as Token[]).map(getTokenText).join('');
-  const separator = ['heading', 'paragraph', 'list_item', 'code'].includes(token.type) ? ' ' : '';
-  if ('tokens' in token && token.tokens) return toPlainText(token.tokens) + separator;
-  return 'text' in token && token.type !== 'html' ? `${token.text}${separator}` : ' ';
+  // The lexer has no extensions, so it emits only built-in tokens.
+  const node = token as MarkedToken;
+  if (node.type === 'list') return ` ${toPlainText(node.items)}`;
+  if (node.type === 'table')
+    return [node.header, ...node.rows]
+      .flat()
+      .map((cell) => `${toPlainText(cell.tokens)} `)
+      .join('');
+  const separator = ['heading', 'paragraph', 'list_item', 'code'].includes(node.type) ? ' ' : '';
+  if ('tokens' in node && node.tokens) return toPlainText(node.tokens) + separator;
+  if (node.type === 'text') return decode(node.text, { scope: 'strict' });
+  return 'text' in node && node.type !== 'html' ? node.text + separator : ' ';
 }

@@ -10,6 +10,9 @@ export const modelFailureSchema = z.object({
     'too_large',
     'overloaded',
     'model_unavailable',
+    'tools_unsupported',
+    'invalid_tool_call',
+    'stale_reasoning',
     'no_connection',
     'timeout',
     'spending_limit',
@@ -19,6 +22,9 @@ export const modelFailureSchema = z.object({
   providerLabel: z.string(),
   /** The provider's own explanation, with any key redacted. */
   detail: z.string().optional(),
+  /** The delay that the server asked for. */
+  retryAfterMs: z.number().optional(),
+  isRetryRefused: z.boolean().optional(),
 });
 
 export type ModelFailure = z.infer<typeof modelFailureSchema>;

@@ -23,10 +23,14 @@ export interface AvailableModel {
 
 export interface ModelService {
   observeModels(): Observable<AvailableModel[]>;
-  /** A null or deleted `modelId` selects the default model. Emits null without a provider. */
+  /**
+   * A null `modelId` selects the default model. Emits null without a provider, and for a model that
+   * is gone: a chat or task never moves to another provider by itself.
+   */
   observeModel(modelId: string | null): Observable<AvailableModel | null>;
   /** The current value of `observeModel`. */
   findModel(modelId: string | null): Promise<AvailableModel | null>;
   setDefaultModel(modelId: string): Promise<void>;
+  setModelStarred(modelId: string, isStarred: boolean): Promise<void>;
   createModelClient(model: AvailableModel): ModelClient;
 }

@@ -6,6 +6,8 @@ export const modelPriceSchema = z.object({
   output: z.number(),
   /** When absent, cached tokens are charged as `input`. */
   cachedInput: z.number().optional(),
+  /** When absent, tokens written to the cache are charged as `input`. */
+  cacheWrite: z.number().optional(),
 });
 
 export const providerModelSchema = z.object({

@@ -7,8 +7,10 @@ export function computeCostMicros(
   price: ModelPrice | undefined,
 ): number | undefined {
   if (!price) return undefined;
+  const { cacheWriteTokens = 0 } = usage;
   return Math.round(
-    (usage.inputTokens - usage.cachedInputTokens) * price.input +
+    (usage.inputTokens - usage.cachedInputTokens - cacheWriteTokens) * price.input +
+      cacheWriteTokens * (price.cacheWrite ?? price.input) +
       usage.cachedInputTokens * (price.cachedInput ?? price.input) +
       usage.outputTokens * price.output,
   );

@@ -1,26 +1,33 @@
 import { combineLatest, map, type Observable } from 'rxjs';
-import type { ProviderStore } from '../providers/createProviderStore';
+import { isProviderLocal, type ProviderStore } from '../providers/createProviderStore';
 import type { Provider } from '../providers/Provider';
 import type { SettingsService } from '../settings/SettingsService';
+import type { SpendingService } from '../spending/SpendingService';
 import type { ModelBackend } from './ModelBackend';
 import type { ModelEvent, ModelRequest } from './ModelClient';
 import type { AvailableModel, ModelService } from './ModelService';
 import { defaultModelSetting, starredModelsSetting } from './modelSettings';
+import type { ProviderModel } from './ProviderModel';
 
 interface Dependencies {
   providerStore: ProviderStore;
   settings: SettingsService;
   modelBackend: ModelBackend;
+  spending: SpendingService;
 }
 
 function listAvailableModels(providers: Provider[], starredIds: string[]): AvailableModel[] {
-  return providers.flatMap((provider) =>
-    provider.models.map((model) => {
+  return providers.flatMap((provider) => {
+    const source = {
+      providerId: provider.id,
+      providerLabel: provider.label,
+      isAvailableOffline: isProviderLocal(provider),
+    };
+    return provider.models.map((model) => {
       const id = `${provider.id}/${model.remoteName}`;
-      const isStarred = starredIds.includes(id);
-      return { ...model, id, isStarred, providerId: provider.id, providerLabel: provider.label };
-    }),
-  );
+      return { ...model, ...source, id, isStarred: starredIds.includes(id) };
+    });
+  });
 }
 
 function selectModel(
@@ -30,12 +37,39 @@ function selectModel(
 ): AvailableModel | null {
   const findById = (id: string | null): AvailableModel | undefined =>
     models.find((model) => model.id === id);
-  return findById(modelId) ?? findById(defaultModelId) ?? models[0] ?? null;
+  return (modelId === null ? (findById(defaultModelId) ?? models[0]) : findById(modelId)) ?? null;
+}
+
+/** An unknown price counts as paid, except on the local network. */
+function isPaidModel(provider: Provider, { price }: ProviderModel): boolean {
+  return price ? price.input > 0 || price.output > 0 : !isProviderLocal(provider);
+}
+
+/** Stores what `event` shows about the key and the model. */
+async function recordOutcome(
+  providerStore: ProviderStore,
+  provider: Provider,
+  remoteName: string,
+  event: ModelEvent,
+): Promise<void> {
+  if (event.kind === 'finish' && provider.status !== 'ok') {
+    await providerStore.patchProvider(provider.id, { status: 'ok', lastFailure: null });
+  } else if (event.kind === 'failure' && event.failure.kind === 'key_rejected') {
+    await providerStore.patchProvider(provider.id, {
+      status: 'failed',
+      lastFailure: event.failure,
+    });
+  } else if (event.kind === 'failure' && event.failure.kind === 'tools_unsupported') {
+    const models = provider.models.map((model) =>
+      model.remoteName === remoteName ? { ...model, toolSupport: 'unsupported' as const } : model,
+    );
+    await providerStore.patchProvider(provider.id, { models });
+  }
 }
 
 /** Reads the provider and its key for each request, so that an edit applies to the next one. */
 async function* sendMessages(
-  { providerStore, modelBackend }: Dependencies,
+  { providerStore, modelBackend, spending }: Dependencies,
   { providerId, providerLabel, remoteName }: AvailableModel,
   request: ModelRequest,
   signal: AbortSignal,
@@ -46,6 +80,10 @@ async function* sendMessages(
     yield { kind: 'failure', failure: { kind: 'model_unavailable', providerId, providerLabel } };
     return;
   }
+  if (isPaidModel(provider, model) && (await spending.isLimitReached())) {
+    yield { kind: 'failure', failure: { kind: 'spending_limit', providerId, providerLabel } };
+    return;
+  }
 
   const result = await providerStore.resolveConnection(provider);
   const events: AsyncIterable<ModelEvent> | ModelEvent[] =
@@ -53,14 +91,7 @@ async function* sendMessages(
       ? modelBackend.createModelClient(result.connection, model).sendMessages(request, signal)
       : [{ kind: 'failure', failure: result.failure }];
   for await (const event of events) {
-    if (event.kind === 'failure' && event.failure.kind === 'key_rejected') {
-      await providerStore.patchProvider(providerId, {
-        status: 'failed',
-        lastFailure: event.failure,
-      });
-    } else if (event.kind === 'finish' && provider.status !== 'ok') {
-      await providerStore.patchProvider(providerId, { status: 'ok', lastFailure: null });
-    }
+    await recordOutcome(providerStore, provider, remoteName, event);
     yield event;
   }
 }
@@ -90,6 +121,11 @@ export function createModelService(dependencies: Dependencies): ModelService {
       return selectModel(listAvailableModels(providers, starredIds), modelId, defaultModelId);
     },
     setDefaultModel: (modelId) => settings.setSetting(defaultModelSetting, modelId),
+    setModelStarred: (modelId, isStarred) =>
+      settings.updateSetting(starredModelsSetting, (ids) => [
+        ...ids.filter((id) => id !== modelId),
+        ...(isStarred ? [modelId] : []),
+      ]),
     createModelClient: (model) => ({
       sendMessages: (request, signal) => sendMessages(dependencies, model, request, signal),
     }),

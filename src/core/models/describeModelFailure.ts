@@ -3,7 +3,7 @@ import type { ModelFailure } from './ModelFailure';
 export interface ModelFailureDescription {
   title: string;
   description: string;
-  fix: 'edit_key' | 'choose_model' | 'retry' | null;
+  fix: 'edit_key' | 'choose_model' | 'raise_limit' | 'retry';
 }
 
 const DESCRIPTIONS: Record<
@@ -30,9 +30,9 @@ const DESCRIPTIONS: Record<
     description: detail ?? `${providerLabel} doesn’t allow this request for your account.`,
     fix: 'choose_model',
   }),
-  rate_limited: ({ providerLabel }) => ({
+  rate_limited: ({ providerLabel, retryAfterMs = 0 }) => ({
     title: 'Rate limited',
-    description: `${providerLabel} is getting too many requests from your key. Wait a minute, then try again.`,
+    description: `${providerLabel} is getting too many requests from your key. Wait ${retryAfterMs > 60_000 ? `${Math.ceil(retryAfterMs / 60_000)} minutes` : 'a minute'}, then try again.`,
     fix: 'retry',
   }),
   too_large: () => ({
@@ -45,9 +45,26 @@ const DESCRIPTIONS: Record<
     description: 'The problem is on their side. Try again in a moment.',
     fix: 'retry',
   }),
-  model_unavailable: ({ providerLabel }) => ({
+  model_unavailable: ({ providerLabel, detail }) => ({
     title: 'Model unavailable',
-    description: `${providerLabel} doesn’t offer this model to your account. Choose another.`,
+    description: detail?.includes('data policy')
+      ? 'Every host of this model collects your data, so the app doesn’t use it. Choose another.'
+      : `${providerLabel} doesn’t offer this model to your account. Choose another.`,
+    fix: 'choose_model',
+  }),
+  tools_unsupported: () => ({
+    title: 'This model can only chat',
+    description: 'It can’t browse or use tools. Choose another, or send again to just chat.',
+    fix: 'choose_model',
+  }),
+  invalid_tool_call: () => ({
+    title: 'The model got a step wrong',
+    description: 'That step wasn’t carried out. Try again, or choose another model.',
+    fix: 'retry',
+  }),
+  stale_reasoning: ({ providerLabel }) => ({
+    title: 'Couldn’t continue this chat',
+    description: `${providerLabel} no longer accepts its earlier reasoning. Choose another provider, or start a new chat.`,
     fix: 'choose_model',
   }),
   no_connection: ({ providerLabel }) => ({
@@ -62,8 +79,8 @@ const DESCRIPTIONS: Record<
   }),
   spending_limit: () => ({
     title: 'Monthly limit reached',
-    description: 'Raise your spending limit in Settings to continue.',
-    fix: null,
+    description: 'Paid models are paused until next month, or until you raise your limit.',
+    fix: 'raise_limit',
   }),
   unknown: ({ providerLabel, detail }) => ({
     title: `${providerLabel} couldn’t answer`,

@@ -1,3 +1,4 @@
+import { formatModelName } from './formatModelName';
 import type { ListedModel, ProviderModel } from './ProviderModel';
 
 const DEFAULT_CONTEXT_TOKEN_LIMIT = 32_000;
@@ -5,7 +6,7 @@ const DEFAULT_CONTEXT_TOKEN_LIMIT = 32_000;
 function joinModel(listed: ListedModel, known: ProviderModel | undefined): ProviderModel {
   return {
     remoteName: listed.remoteName,
-    displayName: known?.displayName ?? listed.displayName ?? listed.remoteName,
+    displayName: known?.displayName ?? listed.displayName ?? formatModelName(listed.remoteName),
     toolSupport: listed.toolSupport ?? known?.toolSupport ?? 'unknown',
     canReadImages: listed.canReadImages ?? known?.canReadImages ?? false,
     canReadPdf: listed.canReadPdf ?? known?.canReadPdf ?? false,

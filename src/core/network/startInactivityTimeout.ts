@@ -31,7 +31,7 @@ export function startInactivityTimeout(clock: Clock, parentSignal: AbortSignal):
     hasExpired: () => hasExpired,
     resetTimer() {
       cancelTimer();
-      cancelTimer = startTimer();
+      if (!controller.signal.aborted) cancelTimer = startTimer();
     },
     dispose() {
       cancelTimer();

@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { modelFailureSchema } from '../models/ModelFailure';
 import { providerModelSchema } from '../models/ProviderModel';
 
-export const providerKindSchema = z.enum(['gemini']);
+export const providerKindSchema = z.enum([
+  'gemini',
+  'openrouter',
+  'openai',
+  'anthropic',
+  'groq',
+  'deepseek',
+  'mistral',
+  'xai',
+  'custom_openai',
+]);
 
 export const providerSchema = z.object({
   id: z.string().max(100),

@@ -36,7 +36,13 @@ export function createModelServices(dependencies: Dependencies): {
   const spending = createSpendingService({ database, settings, clock });
   return {
     spending,
-    providers: createProviderService({ providerStore, modelBackend, clock, cryptography }),
-    models: createModelService({ providerStore, settings, modelBackend }),
+    providers: createProviderService({
+      providerStore,
+      settings,
+      modelBackend,
+      clock,
+      cryptography,
+    }),
+    models: createModelService({ providerStore, settings, modelBackend, spending }),
   };
 }

@@ -3,6 +3,8 @@ import type { Cryptography } from '../device/DevicePlatform';
 import { joinModelLists } from '../models/joinModelLists';
 import type { ModelBackend } from '../models/ModelBackend';
 import { modelCatalog } from '../models/modelCatalog';
+import type { SettingsService } from '../settings/SettingsService';
+import { forgetProviderModels } from './forgetProviderModels';
 import type { ProviderStore } from './createProviderStore';
 import type { Provider } from './Provider';
 import { providerDefinitions } from './providerDefinitions';
@@ -15,6 +17,7 @@ import type { ProviderService, ProviderTestResult } from './ProviderService';
 
 interface Dependencies {
   providerStore: ProviderStore;
+  settings: SettingsService;
   modelBackend: ModelBackend;
   clock: Clock;
   cryptography: Cryptography;
@@ -55,11 +58,15 @@ async function editProvider(
   const edit = providerEditInputSchema.parse(input);
   const baseUrl = edit.baseUrl || stored.baseUrl;
   // The stored key must never be sent to an address that it was not entered for.
-  if (baseUrl !== stored.baseUrl) providerInputSchema.parse(input);
+  const isSameUrl = baseUrl === stored.baseUrl;
+  if (!isSameUrl) {
+    providerInputSchema.parse({ ...input, kind: stored.kind });
+    await providerStore.deleteKey(stored);
+  }
 
   const label = (edit.label ?? stored.label) || providerDefinitions[stored.kind].label;
   const statusReset: Partial<Provider> =
-    edit.apiKey === '' ? {} : { status: 'untested', lastFailure: null };
+    isSameUrl && edit.apiKey === '' ? {} : { status: 'untested', lastFailure: null };
   return providerStore.storeProvider({ ...stored, ...statusReset, label, baseUrl }, edit.apiKey);
 }
 
@@ -92,7 +99,10 @@ async function testProvider(
 export function createProviderService(dependencies: Dependencies): ProviderService {
   return {
     observeProviders: dependencies.providerStore.observeProviders,
-    deleteProvider: dependencies.providerStore.deleteProvider,
+    async deleteProvider(providerId) {
+      await dependencies.providerStore.deleteProvider(providerId);
+      await forgetProviderModels(dependencies.settings, providerId);
+    },
     saveProvider: (input, providerId) =>
       providerId === undefined
         ? addProvider(dependencies, input)

@@ -6,6 +6,7 @@ import type { ProviderConnection } from '../models/ModelBackend';
 import type { ModelFailure } from '../models/ModelFailure';
 import { isLocalNetworkHost } from '../network/isLocalNetworkHost';
 import type { Provider } from './Provider';
+import { isKeyRequired } from './providerDefinitions';
 
 export type ConnectionResult =
   { kind: 'ok'; connection: ProviderConnection } | { kind: 'failed'; failure: ModelFailure };
@@ -17,6 +18,7 @@ export interface ProviderStore {
   findProvider(providerId: string): Promise<Provider | null>;
   /** Stores `provider`, and `apiKey` unless it is empty. */
   storeProvider(provider: Provider, apiKey: string): Promise<Provider>;
+  deleteKey(provider: Provider): Promise<void>;
   /** Does nothing when the provider has been deleted. */
   patchProvider(providerId: string, patch: Partial<Provider>): Promise<void>;
   deleteProvider(providerId: string): Promise<void>;
@@ -30,16 +32,22 @@ interface Dependencies {
   connectivity: Connectivity;
 }
 
+/** True when the provider is reachable without the internet. */
+export function isProviderLocal({ baseUrl }: Pick<Provider, 'baseUrl'>): boolean {
+  return isLocalNetworkHost(new URL(baseUrl).hostname);
+}
+
 async function resolveConnection(
   { keychain, connectivity }: Dependencies,
   { id, kind, label, baseUrl, keyRef }: Provider,
 ): Promise<ConnectionResult> {
   const identity = { providerId: id, providerLabel: label };
-  if (!isLocalNetworkHost(new URL(baseUrl).hostname) && !(await connectivity.isOnline())) {
+  if (!isProviderLocal({ baseUrl }) && !(await connectivity.isOnline())) {
     return { kind: 'failed', failure: { ...identity, kind: 'no_connection' } };
   }
-  const apiKey = await keychain.getSecret(keyRef);
-  if (apiKey === null) return { kind: 'failed', failure: { ...identity, kind: 'key_rejected' } };
+  const apiKey = (await keychain.getSecret(keyRef)) ?? '';
+  if (apiKey === '' && isKeyRequired(kind))
+    return { kind: 'failed', failure: { ...identity, kind: 'key_rejected' } };
   return { kind: 'ok', connection: { ...identity, kind, baseUrl, apiKey } };
 }
 
@@ -68,6 +76,7 @@ export function createProviderStore(dependencies: Dependencies): ProviderStore {
         throw error;
       }
     },
+    deleteKey: ({ keyRef }) => keychain.deleteSecret(keyRef),
     async patchProvider(providerId, patch) {
       const document = await providers.findOne(providerId).exec();
       await document?.incrementalPatch(patch);

@@ -1,11 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sparkle from 'lucide-react-native/icons/sparkle';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { switchMap } from 'rxjs';
 import type { Chat } from '../../core/chats/Chat';
 import { describeModelFailure } from '../../core/models/describeModelFailure';
 import type { ModelFailure } from '../../core/models/ModelFailure';
 import type { Run } from '../../core/runs/Run';
+import { monthlyLimitSetting } from '../../core/spending/SpendingService';
 import { Banner } from '../../ui/Banner';
 import { useModel } from '../models/useModel';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -23,24 +27,62 @@ interface ChatBannerProps {
 /** The most relevant reason why the chat cannot get an answer, if there is one. */
 export function ChatBanner({ chat, latestRun, onRetry }: ChatBannerProps): ReactElement | null {
   const { connectivity } = useServices().device;
+  const navigation = useAppNavigation();
   const isOnline = useObservable(() => connectivity.isOnline$, [connectivity]);
   const model = useModel(chat.modelId);
+  const defaultModel = useModel(null);
+  const openPicker = (): void =>
+    navigation.navigate('ModelPicker', { chatId: chat.id, selectedModelId: model?.id });
 
-  if (model === null) return <AddProviderBanner />;
-  // A failure no longer applies once the user has chosen another model.
-  if (latestRun?.endReason?.kind === 'model_failure' && latestRun.modelId === model?.id) {
-    const { failure } = latestRun.endReason;
+  if (model === undefined || defaultModel === undefined) return null;
+  if (defaultModel === null) return <AddProviderBanner />;
+  if (model === null) {
     return (
-      <FailureBanner failure={failure} chatId={chat.id} modelId={model.id} onRetry={onRetry} />
+      <Banner
+        tone="warning"
+        icon={Sparkle}
+        title="Choose a model"
+        description="This chat’s model is gone. The one you choose receives the whole chat."
+        action={{ label: 'Choose', onPress: openPicker }}
+      />
     );
   }
+  if (latestRun?.endReason?.kind === 'model_failure') {
+    // A failure no longer applies once the user has chosen another model.
+    if (latestRun.modelId === model.id)
+      return (
+        <FailureBanner
+          failure={latestRun.endReason.failure}
+          onRetry={onRetry}
+          onSwitch={openPicker}
+        />
+      );
+    if (isOnline || model.isAvailableOffline)
+      return (
+        <Banner
+          tone="accent"
+          icon={Sparkle}
+          title={`Now using ${model.displayName}`}
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      );
+  }
   if (isOnline === false) {
+    const description = model.isAvailableOffline
+      ? 'This model can still answer, but it can’t browse.'
+      : 'Your draft is kept until you’re back online.';
+    return (
+      <Banner tone="neutral" icon={WifiOff} title="You’re offline" description={description} />
+    );
+  }
+  if (model.toolSupport === 'unsupported' && latestRun?.modelId !== model.id) {
     return (
       <Banner
         tone="neutral"
-        icon={WifiOff}
-        title="You’re offline"
-        description="Your draft is kept until you’re back online."
+        icon={MessageCircle}
+        title="This model can only chat"
+        description="It can’t browse, book or make files."
+        action={{ label: 'Switch', onPress: openPicker }}
       />
     );
   }
@@ -49,15 +91,19 @@ export function ChatBanner({ chat, latestRun, onRetry }: ChatBannerProps): React
 
 interface FailureBannerProps {
   failure: ModelFailure;
-  chatId: string;
-  modelId: string;
   onRetry: () => void;
+  onSwitch: () => void;
 }
 
-function FailureBanner({ failure, chatId, modelId, onRetry }: FailureBannerProps): ReactElement {
+function FailureBanner({ failure, onRetry, onSwitch }: FailureBannerProps): ReactElement {
+  const { settings, spending } = useServices();
   const navigation = useAppNavigation();
   const { providerId } = failure;
   const provider = useProviders()?.find(({ id }) => id === providerId);
+  const isLimitReached = useObservable(
+    () => settings.observeSetting(monthlyLimitSetting).pipe(switchMap(spending.isLimitReached)),
+    [settings, spending],
+  );
   const { title, description, fix } = describeModelFailure(failure);
   const actions = {
     retry: { label: 'Retry', onPress: onRetry },
@@ -65,14 +111,22 @@ function FailureBanner({ failure, chatId, modelId, onRetry }: FailureBannerProps
       label: 'Fix key',
       onPress: () => navigation.navigate('ProviderEdit', { providerId }),
     },
-    choose_model: {
-      label: 'Switch',
-      onPress: () => navigation.navigate('ModelPicker', { chatId, selectedModelId: modelId }),
-    },
+    choose_model: { label: 'Switch', onPress: onSwitch },
+    raise_limit: { label: 'Change', onPress: () => navigation.navigate('Spending') },
   };
 
   if (fix === 'edit_key' && provider && provider.status !== 'failed') {
     return <Banner tone="accent" icon={KeyRound} title="Key updated" action={actions.retry} />;
+  }
+  if (fix === 'raise_limit' && isLimitReached === false) {
+    return (
+      <Banner
+        tone="accent"
+        icon={Sparkle}
+        title="You’re within your limit"
+        action={actions.retry}
+      />
+    );
   }
   return (
     <Banner
@@ -80,7 +134,7 @@ function FailureBanner({ failure, chatId, modelId, onRetry }: FailureBannerProps
       icon={fix === 'edit_key' ? KeyRound : CircleAlert}
       title={title}
       description={description}
-      action={fix ? actions[fix] : undefined}
+      action={actions[fix]}
     />
   );
 }

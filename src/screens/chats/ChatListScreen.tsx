@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EMPTY } from 'rxjs';
 import type { Chat } from '../../core/chats/Chat';
+import type { ChatMatch } from '../../core/chats/ChatService';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { LargeHeader } from '../../ui/LargeHeader';
@@ -20,9 +20,8 @@ import { usePagedObservable } from '../services/usePagedObservable';
 import { useServices } from '../services/useServices';
 import { ChatRow } from './ChatRow';
 import { isDraftEmpty } from './drafts';
+import { useChatSearch } from './useChatSearch';
 import { useOpenNewChat } from './useOpenNewChat';
-
-const SEARCHED_CHAT_LIMIT = 5000;
 
 function hasContent(chat: Chat): boolean {
   return chat.previewText !== '' || !isDraftEmpty(chat.draft);
@@ -69,21 +68,13 @@ interface ChatListProps {
 }
 
 function ChatList({ recentChats, onEndReached }: ChatListProps): ReactElement {
-  const { chats, models, runs } = useServices();
+  const { models, runs } = useServices();
   const now = useNow();
-  const [query, setQuery] = useState('');
-  const searchText = query.trim().toLowerCase();
-  const isSearching = searchText !== '';
-  const allChats = useObservable(
-    () => (isSearching ? chats.observeChats(SEARCHED_CHAT_LIMIT) : EMPTY),
-    [chats, isSearching],
-  );
+  const { query, setQuery, matches } = useChatSearch();
   const availableModels = useObservable(() => models.observeModels(), [models]);
   const activeRuns = useObservable(() => runs.observeActiveRuns(), [runs]);
   const defaultModel = useModel(null);
-  const matches = (allChats ?? recentChats).filter((chat) =>
-    `${chat.title}\n${chat.previewText}\n${chat.draft.text}`.toLowerCase().includes(searchText),
-  );
+  const rows: ChatMatch[] = matches ?? recentChats.map((chat) => ({ chat }));
 
   return (
     <>
@@ -91,13 +82,17 @@ function ChatList({ recentChats, onEndReached }: ChatListProps): ReactElement {
         <SearchField label="Search chats" value={query} onChangeText={setQuery} />
       </View>
       <FlashList
-        data={matches}
-        keyExtractor={(chat) => chat.id}
-        renderItem={({ item: chat }) => (
+        data={rows}
+        keyExtractor={({ chat }) => chat.id}
+        renderItem={({ item: { chat, excerpt } }) => (
           <ChatRow
             chat={chat}
+            excerpt={excerpt}
             modelName={
-              (availableModels?.find(({ id }) => id === chat.modelId) ?? defaultModel)?.displayName
+              (chat.modelId === null
+                ? defaultModel
+                : availableModels?.find(({ id }) => id === chat.modelId)
+              )?.displayName
             }
             activeRun={activeRuns?.find(({ chatId }) => chatId === chat.id)}
             now={now}
@@ -108,7 +103,7 @@ function ChatList({ recentChats, onEndReached }: ChatListProps): ReactElement {
             icon={Search}
             tone="neutral"
             title="No chats found"
-            description="Try another word."
+            description="No title or message has those words."
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,6 @@
 import Hand from 'lucide-react-native/icons/hand';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Chat } from '../../core/chats/Chat';
@@ -11,10 +11,13 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useDateFormatter } from '../services/useDateFormatter';
+import { ChatActionMenu } from './ChatActionMenu';
 import { useDeleteChat } from './useDeleteChat';
 
 interface ChatRowProps {
   chat: Chat;
+  /** Replaces the preview in search results. */
+  excerpt?: string;
   modelName: string | undefined;
   activeRun: Run | undefined;
   now: number;
@@ -24,6 +27,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactElement 
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const deleteChat = useDeleteChat();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const chatId = props.chat.id;
   return (
     <Swipeable
@@ -47,7 +51,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactElement 
         accessibilityActions={[{ name: 'delete', label: 'Delete chat' }]}
         onAccessibilityAction={() => deleteChat(chatId)}
         onPress={() => navigation.navigate('Chat', { chatId })}
-        onLongPress={() => deleteChat(chatId)}
+        onLongPress={() => setIsMenuVisible(true)}
         style={({ pressed }) => [
           styles.row,
           { backgroundColor: pressed ? colors.fill : colors.surface },
@@ -55,11 +59,16 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactElement 
       >
         <ChatSummary {...props} />
       </Pressable>
+      <ChatActionMenu
+        chat={props.chat}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
     </Swipeable>
   );
 });
 
-function ChatSummary({ chat, modelName, activeRun, now }: ChatRowProps): ReactElement {
+function ChatSummary({ chat, excerpt, modelName, activeRun, now }: ChatRowProps): ReactElement {
   const { formatTimeOrDay } = useDateFormatter();
   const draftText = chat.draft.text.trim();
   const details = [modelName, formatTimeOrDay(chat.updatedAt, now)].filter(Boolean).join(' · ');
@@ -69,7 +78,7 @@ function ChatSummary({ chat, modelName, activeRun, now }: ChatRowProps): ReactEl
         {chat.title || 'New chat'}
       </Text>
       <Text variant="small" color="textSecondary" numberOfLines={2}>
-        {draftText ? `Draft: ${draftText.slice(0, 200)}` : chat.previewText}
+        {excerpt ?? (draftText ? `Draft: ${draftText.slice(0, 200)}` : chat.previewText)}
       </Text>
       <View style={styles.details}>
         <Text variant="caption" color="textSecondary">

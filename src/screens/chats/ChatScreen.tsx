@@ -20,10 +20,10 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const { chatId } = route.params;
   const { chats } = useServices();
   const chat = useObservable(() => chats.observeChat(chatId), [chats, chatId]);
-  if (chat) return <ChatContent key={chat.id} chat={chat} />;
+  if (chat && !chat.isPendingDeletion) return <ChatContent key={chat.id} chat={chat} />;
   return (
     <Screen header={<Header center={<></>} onBack={navigation.goBack} />}>
-      {chat === null && (
+      {chat !== undefined && (
         <EmptyState
           icon={MessageCircle}
           tone="neutral"
@@ -56,7 +56,14 @@ function ChatContent({ chat }: { chat: Chat }): ReactElement {
           trailing={<ChatMenu chat={chat} />}
         />
       }
-      footer={<ChatFooter chat={chat} latestRun={chatRuns?.at(-1)} draftStore={draftStore} />}
+      footer={
+        <ChatFooter
+          chat={chat}
+          latestRun={chatRuns?.at(-1)}
+          lastMessage={messages?.at(-1)}
+          draftStore={draftStore}
+        />
+      }
     >
       {isTranscriptEmpty && (
         <ChatEmptyState

@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, Text as NativeText, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { MONOSPACE_FONT, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { CopyButton } from './CopyButton';
+import { useCodeSpans } from './useCodeSpans';
 
-export function CodeBlock({ code, language }: { code: string; language?: string }): ReactElement {
+interface CodeBlockProps {
+  code: string;
+  language: string;
+  /** False while the closing fence has not arrived. */
+  isComplete: boolean;
+}
+
+export function CodeBlock({ code, language, isComplete }: CodeBlockProps): ReactElement {
   const { colors } = useTheme();
+  const spans = useCodeSpans(code, language, isComplete);
   return (
     <View style={[styles.block, { backgroundColor: colors.surface }]}>
       <View style={[styles.header, { borderBottomColor: colors.border }]}>
@@ -14,9 +23,17 @@ export function CodeBlock({ code, language }: { code: string; language?: string 
         </Text>
         <CopyButton label="Copy code" text={code} />
       </View>
-      <ScrollView horizontal contentContainerStyle={styles.content}>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
         <Text selectable variant="small" style={styles.code}>
-          {code}
+          {spans.map(({ text, color }, index) =>
+            color === 'text' ? (
+              text
+            ) : (
+              <NativeText key={index} style={{ color: colors[color] }}>
+                {text}
+              </NativeText>
+            ),
+          )}
         </Text>
       </ScrollView>
     </View>

@@ -43,3 +43,25 @@ test('renders a link with an app scheme as plain text', async () => {
   expect(screen.getByText('Run')).toBeTruthy();
   expect(screen.queryByRole('link')).toBeNull();
 });
+
+test.each(['It was $34 and is now $56', 'From ~$5 to 6~7'])(
+  'renders %j literally',
+  async (text) => {
+    await renderMarkdown(text);
+
+    expect(screen.getByText(text)).toBeTruthy();
+  },
+);
+
+test('formats bold text and a line break in a table cell', async () => {
+  await renderMarkdown('| Plan |\n|---|\n| **Basic**<br>monthly |');
+
+  expect(screen.getByText('Basic')).toHaveStyle({ fontWeight: '600' });
+  expect(screen.getByText('Basic\nmonthly', { normalizer: (text) => text })).toBeTruthy();
+});
+
+test('colours the keywords of a code block', async () => {
+  await renderMarkdown('```python\nimport os\n```');
+
+  expect(await screen.findByText('import')).toHaveStyle({ color: '#B3261E' });
+});

@@ -1,11 +1,14 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { CodeBlock } from './CodeBlock';
+import { isSameToken } from './MarkdownBlockList';
 import { MarkdownSpans } from './MarkdownSpans';
 import { MarkdownTable } from './MarkdownTable';
+
+const CLOSING_FENCE_PATTERN = /\n *(```|~~~)+\s*$/;
 
 export function MarkdownBlock({ token }: { token: Token }): ReactElement | null {
   const { colors } = useTheme();
@@ -40,7 +43,13 @@ export function MarkdownBlock({ token }: { token: Token }): ReactElement | null 
         </View>
       );
     case 'code':
-      return <CodeBlock code={block.text} language={block.lang} />;
+      return (
+        <CodeBlock
+          code={block.text}
+          language={block.lang?.split(' ')[0] ?? ''}
+          isComplete={CLOSING_FENCE_PATTERN.test(block.raw)}
+        />
+      );
     case 'table':
       return <MarkdownTable table={block} />;
     case 'hr':
@@ -59,16 +68,26 @@ function getListMarker(list: Tokens.List, item: Tokens.ListItem, index: number):
   return list.ordered ? `${Number(list.start) + index}.` : '•';
 }
 
+/** A list is one block, so its items are memoized too. */
+const ListItem = memo(
+  function ListItem({ item, marker }: { item: Tokens.ListItem; marker: string }): ReactElement {
+    return (
+      <View role="listitem" style={styles.item}>
+        <Text variant="reply" color="textSecondary" style={styles.marker}>
+          {marker}
+        </Text>
+        <View style={styles.itemContent}>{renderBlocks(item.tokens)}</View>
+      </View>
+    );
+  },
+  (previous, next) => previous.marker === next.marker && isSameToken(previous.item, next.item),
+);
+
 function MarkdownList({ list }: { list: Tokens.List }): ReactElement {
   return (
     <View role="list" style={styles.list}>
       {list.items.map((item, index) => (
-        <View key={index} role="listitem" style={styles.item}>
-          <Text variant="reply" color="textSecondary" style={styles.marker}>
-            {getListMarker(list, item, index)}
-          </Text>
-          <View style={styles.itemContent}>{renderBlocks(item.tokens)}</View>
-        </View>
+        <ListItem key={index} item={item} marker={getListMarker(list, item, index)} />
       ))}
     </View>
   );

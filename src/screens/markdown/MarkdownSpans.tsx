@@ -1,3 +1,4 @@
+import { decode } from 'html-entities';
 import type { MarkedToken, Token } from 'marked';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
@@ -7,13 +8,6 @@ import { useServices } from '../services/useServices';
 
 const OPENABLE_URL_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
 const LINE_BREAK_TAG_PATTERN = /^<br\s*\/?>$/i;
-const CHARACTER_ENTITIES: Record<string, string> = {
-  '&amp;': '&',
-  '&lt;': '<',
-  '&gt;': '>',
-  '&quot;': '"',
-  '&nbsp;': '\u00A0',
-};
 
 /** Inline content. It uses React Native's `Text`, which inherits the enclosing block's style. */
 export function MarkdownSpans({ tokens }: { tokens: readonly Token[] }): ReactNode {
@@ -25,9 +19,16 @@ function MarkdownSpan({ span }: { span: MarkedToken }): ReactNode {
   switch (span.type) {
     case 'strong':
     case 'em':
-    case 'del':
       return (
         <Text style={styles[span.type]}>
+          <MarkdownSpans tokens={span.tokens} />
+        </Text>
+      );
+    case 'del':
+      // A single tilde is far more often "about", as in "~$5 to ~$8", than a deletion.
+      if (!span.raw.startsWith('~~')) return span.raw;
+      return (
+        <Text style={styles.del}>
           <MarkdownSpans tokens={span.tokens} />
         </Text>
       );
@@ -44,7 +45,7 @@ function MarkdownSpan({ span }: { span: MarkedToken }): ReactNode {
       return <MarkdownLink url={span.href}>{span.text || 'Image'}</MarkdownLink>;
     case 'text':
       if (span.tokens) return <MarkdownSpans tokens={span.tokens} />;
-      return span.text.replace(/&\w+;/g, (entity) => CHARACTER_ENTITIES[entity] ?? entity);
+      return decode(span.text, { scope: 'strict' });
     case 'escape':
       return span.text;
     case 'br':

@@ -35,7 +35,7 @@ export function MarkdownTable({ table }: { table: Tokens.Table }): ReactElement 
       onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}
       style={[styles.container, { backgroundColor: colors.surface }]}
     >
-      <ScrollView horizontal>
+      <ScrollView horizontal tabIndex={0}>
         <View role="table">
           {[table.header, ...table.rows].map((cells, rowIndex) => (
             <View

@@ -1,16 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
+import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AvailableModel } from '../../core/models/ModelService';
+import type { Provider } from '../../core/providers/Provider';
 import { EmptyState } from '../../ui/EmptyState';
-import { Icon } from '../../ui/Icon';
-import { ListGroup } from '../../ui/ListGroup';
-import { ListRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { SPACING } from '../../ui/theme';
-import { ProviderTile } from '../providers/ProviderTile';
 import { useProviders } from '../providers/useProviders';
+import { ModelRow, type ModelRowItem } from './ModelRow';
 
 interface ModelListProps {
   models: readonly AvailableModel[];
@@ -18,44 +17,56 @@ interface ModelListProps {
   onSelect: (modelId: string) => void;
 }
 
-function describeCapabilities(model: AvailableModel): string {
-  const capabilities = [model.toolSupport === 'unsupported' ? 'Chat only' : 'Browses'];
-  if (model.canReadImages) capabilities.push('reads images');
-  return capabilities.join(' · ');
-}
+type ListItem = { id: string } & ({ title: string } | ModelRowItem);
 
 /** Starred models first, then one group per provider. */
-export function ModelList({ models, selectedModelId, onSelect }: ModelListProps): ReactElement {
-  const providers = useProviders() ?? [];
-  const [query, setQuery] = useState('');
-  const matches = models.filter((model) =>
-    `${model.displayName} ${model.providerLabel}`
-      .toLowerCase()
-      .includes(query.trim().toLowerCase()),
-  );
+function buildListItems(models: AvailableModel[], providers: Provider[]): ListItem[] {
   const groups = [
-    { id: 'starred', title: 'Starred', models: matches.filter((model) => model.isStarred) },
+    { id: 'starred', title: 'Starred', members: models.filter((model) => model.isStarred) },
     ...providers.map(({ id, label }) => ({
       id,
       title: label,
-      models: matches.filter((model) => model.providerId === id && !model.isStarred),
+      members: models.filter((model) => model.providerId === id && !model.isStarred),
     })),
-  ].filter((group) => group.models.length > 0);
+  ];
+  return groups.flatMap(({ id, title, members }) => {
+    const rows = members.flatMap((model, index) => {
+      const providerKind = providers.find((provider) => provider.id === model.providerId)?.kind;
+      return providerKind
+        ? [
+            {
+              id: model.id,
+              model,
+              providerKind,
+              isFirst: index === 0,
+              isLast: index === members.length - 1,
+            },
+          ]
+        : [];
+    });
+    return rows.length > 0 ? [{ id, title }, ...rows] : [];
+  });
+}
 
-  function renderModel(model: AvailableModel): ReactElement {
-    const provider = providers.find(({ id }) => id === model.providerId);
-    const isSelected = model.id === selectedModelId;
-    return (
-      <ListRow
-        key={model.id}
-        title={model.displayName}
-        subtitle={describeCapabilities(model)}
-        leading={provider && <ProviderTile kind={provider.kind} />}
-        trailing={isSelected && <Icon icon={Check} color="accent" />}
-        isSelected={isSelected}
-        onPress={() => onSelect(model.id)}
-      />
-    );
+/** The list is virtualized, because OpenRouter has hundreds of models. */
+export function ModelList({ models, selectedModelId, onSelect }: ModelListProps): ReactElement {
+  const providers = useProviders();
+  const [query, setQuery] = useState('');
+  const words = query.toLowerCase().split(/\s+/);
+  const matches = models.filter(({ displayName, remoteName, providerLabel }) =>
+    words.every((word) =>
+      `${displayName} ${remoteName} ${providerLabel}`.toLowerCase().includes(word),
+    ),
+  );
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if ('title' in item)
+      return (
+        <View style={styles.heading}>
+          <SectionHeader title={item.title} />
+        </View>
+      );
+    return <ModelRow {...item} isSelected={item.id === selectedModelId} onSelect={onSelect} />;
   }
 
   return (
@@ -63,26 +74,32 @@ export function ModelList({ models, selectedModelId, onSelect }: ModelListProps)
       <View style={styles.search}>
         <SearchField label="Search models" value={query} onChangeText={setQuery} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
-        {groups.map((group) => (
-          <ListGroup key={group.id} title={group.title}>
-            {group.models.map(renderModel)}
-          </ListGroup>
-        ))}
-        {matches.length === 0 && (
-          <EmptyState
-            icon={Search}
-            tone="neutral"
-            title="No models found"
-            description="Try a shorter name."
-          />
-        )}
-      </ScrollView>
+      {providers && (
+        <FlashList
+          data={buildListItems(matches, providers)}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.id}
+          getItemType={(item) => ('title' in item ? 'heading' : 'model')}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Search}
+              tone="neutral"
+              title="No models found"
+              description="Try a shorter name."
+            />
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-  groups: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

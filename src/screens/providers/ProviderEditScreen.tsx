@@ -42,10 +42,16 @@ function ProviderEditor({ provider, isOnboarding }: ProviderEditorProps): ReactE
   const providerForm = useProviderForm(provider, () =>
     isOnboarding ? navigation.navigate('UserProfile', { isOnboarding }) : navigation.goBack(),
   );
+  const label = useProviders()?.find(({ id }) => id === providerForm.providerId)?.label;
   const isVerified = providerForm.testResult?.kind === 'ok';
   return (
     <Screen
-      header={<Header title={provider?.label ?? 'Add provider'} onBack={navigation.goBack} />}
+      header={
+        <Header
+          title={providerForm.providerId ? label : 'Add provider'}
+          onBack={navigation.goBack}
+        />
+      }
       contentStyle={styles.content}
       footer={
         <View style={styles.actions}>
@@ -67,7 +73,7 @@ function ProviderEditor({ provider, isOnboarding }: ProviderEditorProps): ReactE
       }
     >
       <ProviderFields providerForm={providerForm} />
-      {provider && (
+      {providerForm.providerId && (
         <ListGroup>
           <ListRow
             title="Remove provider"

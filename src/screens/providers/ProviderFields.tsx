@@ -1,64 +1,68 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { providerDefinitions } from '../../core/providers/providerDefinitions';
+import { getLoopbackHint } from '../../core/network/serverUrlSchema';
+import { isKeyRequired, providerDefinitions } from '../../core/providers/providerDefinitions';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useOpenUrl } from '../services/useOpenUrl';
+import { ProviderKindGrid } from './ProviderKindGrid';
 import { ProviderTestBanner } from './ProviderTestBanner';
 import { ProviderTile } from './ProviderTile';
+import { SecretField } from './SecretField';
 import type { ProviderForm } from './useProviderForm';
 
 export function ProviderFields({ providerForm }: { providerForm: ProviderForm }): ReactElement {
   const { form, providerId, testResult, testProvider } = providerForm;
-  const kind = useWatch({ control: form.control, name: 'kind' });
+  const [kind, baseUrl = ''] = useWatch({ control: form.control, name: ['kind', 'baseUrl'] });
   const definition = providerDefinitions[kind];
+  const isOwnServer = definition.baseUrl === '';
   const openUrl = useOpenUrl();
-  const [isKeyVisible, setIsKeyVisible] = useState(false);
+  const isAddressChanged = baseUrl !== form.formState.defaultValues?.baseUrl;
+  const storedKeyPlaceholder = isAddressChanged
+    ? 'New address. Paste the key again'
+    : 'Paste a key to replace the saved one';
   return (
     <>
-      <ListGroup>
-        <ListRow
-          title={definition.label}
-          subtitle={definition.keyLinkLabel}
-          leading={<ProviderTile kind={kind} />}
-          trailing={<Icon icon={ExternalLink} color="textSecondary" size={18} />}
-          hasChevron={false}
-          onPress={() => openUrl(definition.keyUrl)}
+      {!providerId && <ProviderKindGrid value={kind} onChange={providerForm.selectKind} />}
+      {isOwnServer && (
+        <FormTextField
+          control={form.control}
+          name="baseUrl"
+          label="Server address"
+          placeholder="192.168.1.20:11434"
+          hint={getLoopbackHint(baseUrl) ?? 'Ollama, LM Studio or any OpenAI-compatible server.'}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
         />
-      </ListGroup>
-      <FormTextField
+      )}
+      <SecretField
         control={form.control}
         name="apiKey"
-        label="API key"
-        placeholder={providerId ? 'Saved. Paste a new key to replace it' : 'Paste your key'}
-        hint="Stored only in this phone’s keychain."
-        secureTextEntry={!isKeyVisible}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="go"
+        label={isKeyRequired(kind) ? 'API key' : 'API key (optional)'}
+        placeholder={providerId ? storedKeyPlaceholder : 'Paste your key'}
         onSubmitEditing={testProvider}
-        trailing={
-          <IconButton
-            icon={isKeyVisible ? EyeOff : Eye}
-            label={isKeyVisible ? 'Hide key' : 'Show key'}
-            variant="plain"
-            onPress={() => setIsKeyVisible(!isKeyVisible)}
-          />
-        }
       />
-      {testResult && <ProviderTestBanner result={testResult} />}
+      {testResult && <ProviderTestBanner result={testResult} isOwnServer={isOwnServer} />}
+      {isKeyRequired(kind) && (
+        <ListGroup>
+          <ListRow
+            title={definition.keyLinkLabel}
+            leading={<ProviderTile kind={kind} />}
+            trailing={<Icon icon={ExternalLink} color="textSecondary" size={18} />}
+            hasChevron={false}
+            onPress={() => openUrl(definition.keyUrl)}
+          />
+        </ListGroup>
+      )}
       <FormTextField
         control={form.control}
         name="label"

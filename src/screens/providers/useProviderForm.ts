@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import type { Provider } from '../../core/providers/Provider';
+import type { Provider, ProviderKind } from '../../core/providers/Provider';
+import { providerDefinitions } from '../../core/providers/providerDefinitions';
 import {
   providerEditInputSchema,
   providerInputSchema,
@@ -16,7 +17,8 @@ import { useServices } from '../services/useServices';
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save your key. Try again.';
 const REMOVAL_DIALOG = {
   title: 'Remove this provider?',
-  message: 'Its key is erased from this phone. Your chats stay.',
+  message:
+    'Its key is erased from this phone. Your chats and tasks stay, and wait for you to choose another model.',
   confirmLabel: 'Remove',
   isDestructive: true,
 };
@@ -28,12 +30,25 @@ export interface ProviderForm {
   isTesting: boolean;
   /** Null until a test ends, and while the form differs from what was tested. */
   testResult: ProviderTestResult | null;
+  /** Clears the key and the address, which belong to the previous kind. */
+  selectKind: (kind: ProviderKind) => void;
   testProvider: () => void;
   saveProvider: () => void;
   deleteProvider: () => void;
 }
 
-/** Calls `onFinish` after a save or a deletion. */
+function getDefaultValues(stored: Provider | undefined): ProviderInput {
+  if (!stored) return { kind: 'gemini', label: '', apiKey: '', baseUrl: '' };
+  const { kind, label, baseUrl } = stored;
+  return {
+    kind,
+    label,
+    apiKey: '',
+    baseUrl: providerDefinitions[kind].baseUrl === '' ? baseUrl : '',
+  };
+}
+
+/** Calls `onFinish` after a save, or after the deletion of `stored`. */
 export function useProviderForm(stored: Provider | undefined, onFinish: () => void): ProviderForm {
   const { providers, device } = useServices();
   const reportFailure = useFailureToast();
@@ -44,7 +59,7 @@ export function useProviderForm(stored: Provider | undefined, onFinish: () => vo
   );
   const form = useForm<ProviderInput>({
     resolver: zodResolver(providerId ? providerEditInputSchema : providerInputSchema),
-    defaultValues: { kind: stored?.kind ?? 'gemini', label: stored?.label ?? '', apiKey: '' },
+    defaultValues: getDefaultValues(stored),
   });
   const { isDirty } = form.formState;
   const leaveForm = useDiscardConfirmation(isDirty);
@@ -74,19 +89,28 @@ export function useProviderForm(stored: Provider | undefined, onFinish: () => vo
   async function confirmAndDelete(): Promise<void> {
     if (!providerId || !(await device.systemUi.showConfirmation(REMOVAL_DIALOG))) return;
     await providers.deleteProvider(providerId);
+    if (stored) return leaveForm(onFinish);
+    setProviderId(undefined);
+    setTestResult(null);
+    form.reset(getDefaultValues(undefined));
+  }
+
+  async function storeAndFinish(input: ProviderInput): Promise<void> {
+    const isUntested = isDirty || !testResult;
+    const id = await storeChanges(input);
+    // The test loads the live model list, without which a custom server has no models.
+    if (isUntested) reportFailure(providers.testProvider(id), 'Couldn’t test this provider.');
     leaveForm(onFinish);
   }
 
-  const submitSave = form.handleSubmit((input) =>
-    storeChanges(input).then(() => leaveForm(onFinish)),
-  );
   return {
     form,
     providerId,
     isTesting,
     testResult: isDirty ? null : testResult,
+    selectKind: (kind) => form.reset({ ...getDefaultValues(undefined), kind }),
     testProvider: () => reportFailure(form.handleSubmit(storeAndTest)(), SAVE_FAILURE_MESSAGE),
-    saveProvider: () => reportFailure(submitSave(), SAVE_FAILURE_MESSAGE),
+    saveProvider: () => reportFailure(form.handleSubmit(storeAndFinish)(), SAVE_FAILURE_MESSAGE),
     deleteProvider: () => reportFailure(confirmAndDelete(), 'Couldn’t remove it. Try again.'),
   };
 }

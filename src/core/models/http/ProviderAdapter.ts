@@ -1,4 +1,8 @@
-import type { LanguageModelV4, LanguageModelV4CallOptions } from '@ai-sdk/provider';
+import type {
+  LanguageModelV4,
+  LanguageModelV4CallOptions,
+  LanguageModelV4StreamPart,
+} from '@ai-sdk/provider';
 import type { ProviderConnection } from '../ModelBackend';
 import type { ListedModel, ProviderModel } from '../ProviderModel';
 
@@ -14,7 +18,10 @@ export interface ProviderAdapter {
     model: ProviderModel,
     fetch: typeof globalThis.fetch,
   ): LanguageModelV4;
-  getCallOptions(
+  /** Returns the fields of `call` to add or replace. */
+  getCallOptions?(
     model: ProviderModel,
-  ): Pick<LanguageModelV4CallOptions, 'maxOutputTokens' | 'providerOptions'>;
+    call: LanguageModelV4CallOptions,
+  ): Partial<LanguageModelV4CallOptions>;
+  createStreamTransform?(): TransformStream<LanguageModelV4StreamPart, LanguageModelV4StreamPart>;
 }

@@ -1,8 +1,10 @@
+import type { LanguageModelV4CallOptions } from '@ai-sdk/provider';
 import type { AuditLog } from '../../audit/AuditLog';
 import type { MessagePart } from '../../chats/Message';
 import type { Clock } from '../../device/Clock';
 import type { FileStorage } from '../../device/DevicePlatform';
 import type { AuditedFetch } from '../../network/createAuditedFetch';
+import { observeResponseBytes } from '../../network/observeResponseBytes';
 import {
   startInactivityTimeout,
   type InactivityTimeout,
@@ -17,6 +19,7 @@ import { classifyProviderError } from './classifyProviderError';
 import { HttpStatusError } from './HttpStatusError';
 import { loadProviderAdapter } from './loadProviderAdapter';
 import { readReplyStream } from './readReplyStream';
+import { retryReply } from './retryReply';
 
 interface Dependencies {
   auditedFetch: AuditedFetch;
@@ -46,11 +49,12 @@ function toFailure(
   error: unknown,
   connection: ProviderConnection,
   timeout: InactivityTimeout,
+  clock: Clock,
 ): ModelFailure {
   const { providerId, providerLabel } = connection;
   return timeout.hasExpired()
     ? { kind: 'timeout', providerId, providerLabel }
-    : classifyProviderError(error, connection);
+    : classifyProviderError(error, connection, clock.getNow());
 }
 
 async function listModels(
@@ -78,39 +82,62 @@ async function listModels(
     const adapter = await loadProviderAdapter(connection.kind);
     return { kind: 'ok', models: await adapter.listModels(connection, fetchJson) };
   } catch (error) {
-    return { kind: 'failed', failure: toFailure(error, connection, timeout) };
+    return { kind: 'failed', failure: toFailure(error, connection, timeout, clock) };
   } finally {
     timeout.dispose();
   }
 }
 
+/** Reasoning is bound to the history before it, which compaction or a changed tool list alters. */
+function omitReasoning(request: ModelRequest): ModelRequest {
+  const messages = request.messages.map((message) => ({
+    ...message,
+    parts: message.parts.filter(({ kind }) => kind !== 'reasoning'),
+  }));
+  return { ...request, messages };
+}
+
 async function* streamReply(
   { connection, model, request }: ModelCall,
-  { fetch, fileStorage }: { fetch: typeof globalThis.fetch; fileStorage: FileStorage },
+  {
+    fetch,
+    fileStorage,
+    clock,
+  }: Pick<Dependencies, 'fileStorage' | 'clock'> & { fetch: typeof globalThis.fetch },
   timeout: InactivityTimeout,
 ): AsyncGenerator<ModelEvent> {
+  const classifyError = (error: unknown): ModelFailure =>
+    toFailure(error, connection, timeout, clock);
+  const fetchWithTimeout: typeof fetch = async (input, init) =>
+    observeResponseBytes(await fetch(input, init), timeout.resetTimer);
   try {
     const adapter = await loadProviderAdapter(connection.kind);
-    const { stream } = await adapter.createLanguageModel(connection, model, fetch).doStream({
-      ...adapter.getCallOptions(model),
+    const tools = request.tools.map(({ name, description, inputJsonSchema }) => ({
+      type: 'function' as const,
+      name,
+      description,
+      inputSchema: inputJsonSchema,
+    }));
+    const call: LanguageModelV4CallOptions = {
       prompt: await buildPrompt(request, { providerId: connection.providerId, model, fileStorage }),
-      tools: request.tools.map(({ name, description, inputJsonSchema }) => ({
-        type: 'function',
-        name,
-        description,
-        inputSchema: inputJsonSchema,
-      })),
+      tools: tools.length > 0 ? tools : undefined,
       abortSignal: timeout.signal,
-      // Every server event then resets the timeout, including one without content.
-      includeRawChunks: true,
-    });
-    yield* readReplyStream(stream, connection, timeout);
+    };
+    const { stream } = await adapter
+      .createLanguageModel(connection, model, fetchWithTimeout)
+      .doStream({ ...call, ...adapter.getCallOptions?.(model, call) });
+    const transform = adapter.createStreamTransform?.();
+    yield* readReplyStream(
+      transform ? stream.pipeThrough(transform) : stream,
+      connection,
+      classifyError,
+    );
   } catch (error) {
-    yield { kind: 'failure', failure: toFailure(error, connection, timeout) };
+    yield { kind: 'failure', failure: classifyError(error) };
   }
 }
 
-async function* sendMessages(
+async function* attemptReply(
   { auditedFetch, auditLog, clock, fileStorage }: Dependencies,
   call: ModelCall,
   signal: AbortSignal,
@@ -127,14 +154,16 @@ async function* sendMessages(
   });
 
   try {
-    for await (const event of streamReply(call, { fetch, fileStorage }, timeout)) {
+    for await (const event of streamReply(call, { fetch, fileStorage, clock }, timeout)) {
       if (signal.aborted) return;
       if (event.kind !== 'finish') {
         yield event;
         continue;
       }
-      const costMicros = computeCostMicros(event.usage, call.model.price);
       const tokenCount = event.usage.inputTokens + event.usage.outputTokens;
+      // A reply without usage has an unknown cost, which is not zero.
+      const costMicros =
+        tokenCount > 0 ? computeCostMicros(event.usage, call.model.price) : undefined;
       if (auditEventId) await auditLog.recordUsage(auditEventId, { tokenCount, costMicros });
       yield { ...event, costMicros };
     }
@@ -148,8 +177,14 @@ export function createHttpModelBackend(dependencies: Dependencies): ModelBackend
   return {
     listModels: (connection, signal) => listModels(dependencies, connection, signal),
     createModelClient: (connection, model) => ({
-      sendMessages: (request, signal) =>
-        sendMessages(dependencies, { connection, model, request }, signal),
+      sendMessages(request, signal) {
+        const call = { connection, model, request };
+        function startAttempt(previousFailure?: ModelFailure): AsyncGenerator<ModelEvent> {
+          if (previousFailure?.kind === 'stale_reasoning') call.request = omitReasoning(request);
+          return attemptReply(dependencies, call, signal);
+        }
+        return retryReply(startAttempt, dependencies.clock, signal);
+      },
     }),
   };
 }

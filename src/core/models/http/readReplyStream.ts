@@ -1,8 +1,8 @@
 import type { LanguageModelV4StreamPart } from '@ai-sdk/provider';
 import type { ProviderConnection } from '../ModelBackend';
 import type { FinishReason, ModelEvent } from '../ModelClient';
-import type { InactivityTimeout } from '../../network/startInactivityTimeout';
-import { classifyProviderError } from './classifyProviderError';
+import type { ModelFailure } from '../ModelFailure';
+import { NetworkError } from '../../network/NetworkError';
 import { createReplyCollector } from './createReplyCollector';
 
 type FinalEvent = Extract<ModelEvent, { kind: 'finish' | 'failure' }>;
@@ -18,9 +18,15 @@ const FINISH_REASONS: Partial<Record<FinishPart['finishReason']['unified'], Fini
 /** Returns undefined when the provider sent no reason, which means that the stream was cut. */
 function convertFinishPart(
   { finishReason, usage }: FinishPart,
-  { providerId, providerLabel }: ProviderConnection,
+  { kind, providerId, providerLabel }: ProviderConnection,
 ): FinalEvent | undefined {
-  if (finishReason.raw === undefined || finishReason.unified === 'interrupted') return undefined;
+  // The Responses API names a reason only for an incomplete reply, and sends usage only at the end.
+  const isResponsesApi = kind === 'openai' || kind === 'xai';
+  const hasEnded =
+    finishReason.raw !== undefined || (isResponsesApi && Boolean(usage.inputTokens.total));
+  if (!hasEnded || finishReason.unified === 'interrupted') return undefined;
+  if (finishReason.raw === 'MALFORMED_FUNCTION_CALL')
+    return { kind: 'failure', failure: { kind: 'invalid_tool_call', providerId, providerLabel } };
   const reason = FINISH_REASONS[finishReason.unified];
   if (!reason) {
     const detail = `The model stopped early (${finishReason.raw}). Try again.`;
@@ -32,6 +38,7 @@ function convertFinishPart(
     usage: {
       inputTokens: usage.inputTokens.total ?? 0,
       cachedInputTokens: usage.inputTokens.cacheRead ?? 0,
+      ...(usage.inputTokens.cacheWrite ? { cacheWriteTokens: usage.inputTokens.cacheWrite } : {}),
       outputTokens: usage.outputTokens.total ?? 0,
     },
   };
@@ -41,7 +48,7 @@ function convertFinishPart(
 export async function* readReplyStream(
   stream: ReadableStream<LanguageModelV4StreamPart>,
   connection: ProviderConnection,
-  timeout: InactivityTimeout,
+  classifyError: (error: unknown) => ModelFailure,
 ): AsyncGenerator<ModelEvent> {
   const reader = stream.getReader();
   const collector = createReplyCollector();
@@ -51,7 +58,6 @@ export async function* readReplyStream(
     // A failed read is a lost connection or an abort, and ends the stream without `finalEvent`.
     const { value } = await reader.read().catch(() => ({ value: undefined }));
     if (!value) break;
-    timeout.resetTimer();
     collector.addStreamPart(value);
     if (value.type === 'text-delta' && value.delta) yield { kind: 'text_delta', text: value.delta };
     if (value.type === 'reasoning-delta' && value.delta) {
@@ -59,14 +65,15 @@ export async function* readReplyStream(
     }
     if (value.type === 'finish') finalEvent ??= convertFinishPart(value, connection);
     if (value.type === 'error') {
-      finalEvent = { kind: 'failure', failure: classifyProviderError(value.error, connection) };
+      finalEvent = { kind: 'failure', failure: classifyError(value.error) };
       break;
     }
   }
 
-  const { providerId, providerLabel } = connection;
-  const kind = timeout.hasExpired() ? 'timeout' : 'no_connection';
-  finalEvent ??= { kind: 'failure', failure: { kind, providerId, providerLabel } };
+  finalEvent ??= {
+    kind: 'failure',
+    failure: classifyError(new NetworkError(new URL(connection.baseUrl).host)),
+  };
   // A call in a cut-off reply can have partial arguments, so it must never be executed.
   const isComplete =
     finalEvent.kind === 'finish' && ['stop', 'tool_calls'].includes(finalEvent.reason);

@@ -43,7 +43,7 @@ const TranscriptRow = memo(function TranscriptRow(item: TranscriptItem): ReactEl
         </View>
       );
     case 'actions':
-      return <ReplyActions text={item.text} />;
+      return <ReplyActions message={item.message} run={item.run} isLatest={item.isLatest} />;
     case 'waiting':
       return <WaitingIndicator />;
   }

@@ -4,6 +4,7 @@ import type { Message } from '../../../core/chats/Message';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { joinParts } from './buildTranscriptItems';
+import { UserMessageMenu } from './UserMessageMenu';
 import { AttachmentChip } from '../../attachments/AttachmentChip';
 
 export function UserMessage({ message }: { message: Message }): ReactElement {
@@ -15,9 +16,11 @@ export function UserMessage({ message }: { message: Message }): ReactElement {
         (part) => part.kind === 'attachment' && <AttachmentChip key={part.id} attachment={part} />,
       )}
       {text !== '' && (
-        <View style={[styles.bubble, { backgroundColor: colors.fill }]}>
-          <Text selectable>{text}</Text>
-        </View>
+        <UserMessageMenu message={message}>
+          <View style={[styles.bubble, { backgroundColor: colors.fill }]}>
+            <Text>{text}</Text>
+          </View>
+        </UserMessageMenu>
       )}
     </View>
   );

@@ -47,3 +47,9 @@ test('inserts the run card after text that accompanies a later tool call', () =>
 
   expect(items.map(({ id }) => id)).toEqual(['request', 'progress', 'run']);
 });
+
+test('omits a user message that has only context parts', () => {
+  const notice: Message = { ...REQUEST, parts: [{ kind: 'context', text: '[Continue]' }] };
+
+  expect(buildTranscriptItems([notice], [], null)).toEqual([]);
+});

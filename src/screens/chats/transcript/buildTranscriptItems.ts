@@ -7,7 +7,7 @@ export type TranscriptItem = { id: string } & (
   | { kind: 'reply'; text: string; reasoning: string; isStreaming: boolean }
   | { kind: 'run'; run: Run }
   | { kind: 'card'; card: ResultCard }
-  | { kind: 'actions'; text: string }
+  | { kind: 'actions'; message: Message; run: Run | undefined; isLatest: boolean }
   | { kind: 'waiting' }
 );
 
@@ -19,6 +19,8 @@ export function joinParts(message: Message, kind: 'text' | 'reasoning'): string 
 }
 
 function buildMessageItems(message: Message): TranscriptItem[] {
+  // A message with only context parts is the app's note to the model.
+  if (message.parts.every(({ kind }) => kind === 'context')) return [];
   if (message.role === 'user') return [{ kind: 'user', id: message.id, message }];
   if (message.role === 'tool') {
     return message.parts.flatMap((part) =>
@@ -66,13 +68,27 @@ function buildRunItems(
     openSection.push({ kind: 'waiting', id: `${run.id}/waiting` });
   }
 
-  const items: TranscriptItem[] = [...before, { kind: 'run', id: run.id, run }, ...after];
-  const lastMessage = messages.at(-1);
-  const finalText = lastMessage?.role === 'assistant' ? joinParts(lastMessage, 'text') : '';
-  if (!isRunActive(run) && finalText !== '') {
-    items.push({ kind: 'actions', id: `${run.id}/actions`, text: finalText });
-  }
-  return items;
+  return [...before, { kind: 'run', id: run.id, run }, ...after];
+}
+
+function buildActionItems(
+  run: Run | undefined,
+  messages: Message[],
+  isLatest: boolean,
+): TranscriptItem[] {
+  const message = messages.at(-1);
+  if (
+    (run && isRunActive(run)) ||
+    message?.role !== 'assistant' ||
+    joinParts(message, 'text') === ''
+  )
+    return [];
+  return [{ kind: 'actions', id: `${message.runId}/actions`, message, run, isLatest }];
+}
+
+/** True for an earlier run that did nothing and has no reply left, as after Regenerate. */
+function isSuperseded(run: Run, messages: Message[]): boolean {
+  return run.stepCount === 0 && messages.every(({ role }) => role === 'user');
 }
 
 /** Both lists are oldest first. `streamingReply` belongs to the latest run. */
@@ -88,10 +104,15 @@ export function buildTranscriptItems(
   const latestRun = runs.at(-1);
   if (latestRun && !messagesByRunId.has(latestRun.id)) messagesByRunId.set(latestRun.id, []);
 
+  const latestRunId = [...messagesByRunId.keys()].at(-1);
   const runsById = new Map(runs.map((run) => [run.id, run]));
   return [...messagesByRunId].flatMap(([runId, runMessages]) => {
     const run = runsById.get(runId);
-    if (!run) return runMessages.flatMap(buildMessageItems);
-    return buildRunItems(run, runMessages, run === latestRun ? streamingReply : null);
+    const isLatestRun = run === latestRun;
+    const items =
+      run && (isLatestRun || !isSuperseded(run, runMessages))
+        ? buildRunItems(run, runMessages, isLatestRun ? streamingReply : null)
+        : runMessages.flatMap(buildMessageItems);
+    return [...items, ...buildActionItems(run, runMessages, runId === latestRunId)];
   });
 }

@@ -1,7 +1,7 @@
 import { createGoogle } from '@ai-sdk/google';
 import { z } from 'zod';
-import type { ListedModel } from '../ProviderModel';
-import type { ProviderAdapter } from './ProviderAdapter';
+import type { ListedModel } from '../../ProviderModel';
+import type { ProviderAdapter } from '../ProviderAdapter';
 
 const MAX_PAGE_COUNT = 10;
 /** These also list `generateContent`, but cannot hold a text conversation. */

@@ -1,0 +1,32 @@
+import type { AvailableModel } from '../../core/models/ModelService';
+import type { ModelPrice } from '../../core/models/ProviderModel';
+
+/** US dollars per million tokens, at three input tokens for each output token. */
+const LOW_COST_LIMIT = 1.5;
+const MEDIUM_COST_LIMIT = 6;
+
+function describePrice({ input, output }: ModelPrice): string {
+  const blendedPrice = (3 * input + output) / 4;
+  if (blendedPrice === 0) return 'free';
+  if (blendedPrice < LOW_COST_LIMIT) return 'low cost';
+  return blendedPrice < MEDIUM_COST_LIMIT ? 'medium cost' : 'high cost';
+}
+
+const TOOL_LABELS = { supported: 'Browses', unsupported: 'Chat only', unknown: 'May browse' };
+
+/** Returns for example "Browses · reads images · low cost". */
+export function describeModel({
+  toolSupport,
+  canReadImages,
+  isAvailableOffline,
+  price,
+}: AvailableModel): string {
+  return [
+    TOOL_LABELS[toolSupport],
+    canReadImages && 'reads images',
+    isAvailableOffline && 'works offline',
+    price && describePrice(price),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
