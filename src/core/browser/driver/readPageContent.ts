@@ -2,6 +2,8 @@ import type { PageItem } from '../pageProtocol';
 import type { ContentItem, PageContent, PageDriver } from './PageDriver';
 import { PageError } from './PageError';
 
+/** A very large page on a slow phone takes longer than other commands. */
+const MAIN_DOCUMENT_TIMEOUT_MS = 30_000;
 const FRAME_TIMEOUT_MS = 2000;
 
 export async function readPageContent(
@@ -37,7 +39,10 @@ export async function readPageContent(
     }
   }
 
-  const content = await sendCommand('readDocument', null, { documentId: mainDocumentId });
+  const content = await sendCommand('readDocument', null, {
+    documentId: mainDocumentId,
+    timeoutMs: MAIN_DOCUMENT_TIMEOUT_MS,
+  });
   const items = await expandFrames(content.items, mainDocumentId);
   return { ...content, documentId: mainDocumentId, items };
 }
