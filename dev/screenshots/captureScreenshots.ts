@@ -66,12 +66,19 @@ async function captureScreenshots(): Promise<string[]> {
   const variants = values.quick ? THEME_VARIANTS : ALL_VARIANTS;
   const allFlowNames = readdirSync(FLOW_DIRECTORY).map((fileName) => parse(fileName).name);
   const previewUrl = process.env.PREVIEW_URL ?? (await spawnPreview());
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ['--disable-gpu'],
+  });
   const problems: string[] = [];
   for (const flowName of positionals.length > 0 ? positionals : allFlowNames) {
     const flowUrl = pathToFileURL(resolve(FLOW_DIRECTORY, `${flowName}.ts`));
     const { runFlow } = (await import(flowUrl.href)) as { runFlow: ScreenshotFlow };
-    const context = await browser.newContext({ viewport: REGULAR_VIEWPORT, locale: 'en-US' });
+    const context = await browser.newContext({
+      viewport: REGULAR_VIEWPORT,
+      locale: 'en-US',
+      reducedMotion: 'reduce',
+    });
     const page = await context.newPage();
     const phone = await openPhone(page, previewUrl);
     try {
