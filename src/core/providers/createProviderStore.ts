@@ -34,7 +34,7 @@ interface Dependencies {
 
 /** True when the provider is reachable without the internet. */
 export function isProviderLocal({ baseUrl }: Pick<Provider, 'baseUrl'>): boolean {
-  return isLocalNetworkHost(new URL(baseUrl).hostname);
+  return baseUrl === '' || isLocalNetworkHost(new URL(baseUrl).hostname);
 }
 
 async function resolveConnection(

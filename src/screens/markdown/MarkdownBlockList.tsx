@@ -2,7 +2,6 @@ import type { Token } from 'marked';
 import { memo, useState, type ComponentType, type ReactNode } from 'react';
 import { createIncrementalLexer } from './createIncrementalLexer';
 
-const GROUP_SIZE = 32;
 const REFERENCE_LINK_PATTERN = /\](?!\()/;
 
 interface BlockProps {
@@ -23,17 +22,12 @@ const MemoizedBlock = memo(
 );
 
 /** Grouping keeps the number of elements that a chunk creates small in a long reply. */
-const BlockGroup = memo(
-  function BlockGroup({
-    tokens,
-    Block,
-  }: Pick<BlockProps, 'Block'> & { tokens: Token[] }): ReactNode {
-    return tokens.map((token, index) => <MemoizedBlock key={index} token={token} Block={Block} />);
-  },
-  (previous, next) =>
-    previous.tokens.length === next.tokens.length &&
-    previous.tokens.every((token, index) => token === next.tokens[index]),
-);
+const BlockGroup = memo(function BlockGroup({
+  tokens,
+  Block,
+}: Pick<BlockProps, 'Block'> & { tokens: Token[] }): ReactNode {
+  return tokens.map((token, index) => <MemoizedBlock key={index} token={token} Block={Block} />);
+});
 
 /** Renders `Block` for each block of `text`, and again only when that block changes. */
 export function MarkdownBlockList({
@@ -41,12 +35,7 @@ export function MarkdownBlockList({
   Block,
 }: Pick<BlockProps, 'Block'> & { text: string }): ReactNode {
   const [lexText] = useState(createIncrementalLexer);
-  const tokens = lexText(text);
-  return Array.from({ length: Math.ceil(tokens.length / GROUP_SIZE) }, (_, index) => (
-    <BlockGroup
-      key={index}
-      tokens={tokens.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE)}
-      Block={Block}
-    />
+  return lexText(text).map((tokens, index) => (
+    <BlockGroup key={index} tokens={tokens} Block={Block} />
   ));
 }

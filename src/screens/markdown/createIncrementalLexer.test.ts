@@ -10,7 +10,7 @@ test.each([
   const lexText = createIncrementalLexer();
 
   for (let length = 1; length <= text.length; length++) {
-    expect([...lexText(text.slice(0, length))]).toEqual([...Lexer.lex(text.slice(0, length))]);
+    expect(lexText(text.slice(0, length)).flat()).toEqual([...Lexer.lex(text.slice(0, length))]);
   }
 });
 
@@ -18,5 +18,9 @@ test('starts again when the text is replaced', () => {
   const lexText = createIncrementalLexer();
   lexText('One\n\nTwo\n\nThree\n\nFour');
 
-  expect(lexText('Other').map(({ raw }) => raw)).toEqual(['Other']);
+  expect(
+    lexText('Other')
+      .flat()
+      .map(({ raw }) => raw),
+  ).toEqual(['Other']);
 });

@@ -23,7 +23,7 @@ export function ProviderFields({ providerForm }: { providerForm: ProviderForm })
   const { form, providerId, testResult, testProvider } = providerForm;
   const [kind, baseUrl = ''] = useWatch({ control: form.control, name: ['kind', 'baseUrl'] });
   const definition = providerDefinitions[kind];
-  const isOwnServer = definition.baseUrl === '';
+  const isOwnServer = kind === 'custom_openai';
   const openUrl = useOpenUrl();
   const isAddressChanged = baseUrl !== form.formState.defaultValues?.baseUrl;
   const storedKeyPlaceholder = isAddressChanged

@@ -22,6 +22,14 @@ const TOOLS_PATTERN =
 const MODEL_PATTERN =
   /invalid_model|model_not_found|model_decommissioned|not a valid model|only supports Interactions API/;
 
+/** A 404 whose message names no model or endpoint is about something else. */
+function isModelMissing({ status, body }: ErrorResponse): boolean {
+  return (
+    MODEL_PATTERN.test(body) ||
+    (status === 404 && /model|endpoint/i.test(readBodyMessage(body) ?? 'model'))
+  );
+}
+
 function isOutOfCredit({ status, body }: ErrorResponse): boolean {
   // OpenRouter's in-flight budget frees itself, and its other rate limits advertise credits.
   if (/openrouter_in_flight_budget|Rate limit exceeded/.test(body)) return false;
@@ -61,7 +69,8 @@ const RULES: [ModelFailure['kind'], (response: ErrorResponse) => boolean][] = [
     ({ status, body }) =>
       status === 408 || status >= 500 || /overloaded_error|server_error|"api_error"/.test(body),
   ],
-  ['model_unavailable', ({ status, body }) => status === 404 || MODEL_PATTERN.test(body)],
+  ['model_unavailable', isModelMissing],
+  ['no_connection', ({ body }) => body.includes('ended without a finish reason')],
 ];
 
 /** A thrown HTTP error, or the payload of an error inside a 200 stream. */

@@ -122,6 +122,7 @@ async function* streamReply(
       prompt: await buildPrompt(request, { providerId: connection.providerId, model, fileStorage }),
       tools: tools.length > 0 ? tools : undefined,
       abortSignal: timeout.signal,
+      includeRawChunks: true,
     };
     const { stream } = await adapter
       .createLanguageModel(connection, model, fetchWithTimeout)

@@ -20,10 +20,8 @@ function convertFinishPart(
   { finishReason, usage }: FinishPart,
   { kind, providerId, providerLabel }: ProviderConnection,
 ): FinalEvent | undefined {
-  // The Responses API names a reason only for an incomplete reply, and sends usage only at the end.
-  const isResponsesApi = kind === 'openai' || kind === 'xai';
-  const hasEnded =
-    finishReason.raw !== undefined || (isResponsesApi && Boolean(usage.inputTokens.total));
+  // OpenAI's Responses API names a reason only for an incomplete reply.
+  const hasEnded = finishReason.raw !== undefined || kind === 'openai';
   if (!hasEnded || finishReason.unified === 'interrupted') return undefined;
   if (finishReason.raw === 'MALFORMED_FUNCTION_CALL')
     return { kind: 'failure', failure: { kind: 'invalid_tool_call', providerId, providerLabel } };
@@ -44,6 +42,14 @@ function convertFinishPart(
   };
 }
 
+/** Some provider packages drop the code of an error inside a stream, so its event is added. */
+function addServerError(error: unknown, serverEvent: unknown): unknown {
+  const hasError =
+    typeof serverEvent === 'object' && serverEvent !== null && 'error' in serverEvent;
+  if (!hasError || typeof error !== 'object') return error;
+  return { ...error, responseBody: JSON.stringify(serverEvent) };
+}
+
 /** Yields deltas as they arrive, and whole parts only once the outcome of the reply is known. */
 export async function* readReplyStream(
   stream: ReadableStream<LanguageModelV4StreamPart>,
@@ -53,19 +59,24 @@ export async function* readReplyStream(
   const reader = stream.getReader();
   const collector = createReplyCollector();
   let finalEvent: FinalEvent | undefined;
+  let latestServerEvent: unknown;
 
   for (;;) {
     // A failed read is a lost connection or an abort, and ends the stream without `finalEvent`.
     const { value } = await reader.read().catch(() => ({ value: undefined }));
     if (!value) break;
     collector.addStreamPart(value);
+    if (value.type === 'raw') latestServerEvent = value.rawValue;
     if (value.type === 'text-delta' && value.delta) yield { kind: 'text_delta', text: value.delta };
     if (value.type === 'reasoning-delta' && value.delta) {
       yield { kind: 'reasoning_delta', text: value.delta };
     }
     if (value.type === 'finish') finalEvent ??= convertFinishPart(value, connection);
     if (value.type === 'error') {
-      finalEvent = { kind: 'failure', failure: classifyError(value.error) };
+      finalEvent = {
+        kind: 'failure',
+        failure: classifyError(addServerError(value.error, latestServerEvent)),
+      };
       break;
     }
   }

@@ -81,5 +81,10 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: SIZE.target,
   },
-  reasoning: { marginLeft: 7, paddingLeft: SPACING.md, borderLeftWidth: 2 },
+  reasoning: {
+    marginBottom: SPACING.sm,
+    marginLeft: 7,
+    paddingLeft: SPACING.md,
+    borderLeftWidth: 2,
+  },
 });
