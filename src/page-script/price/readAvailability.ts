@@ -8,6 +8,9 @@ const SOLD_OUT =
 const BUY_LABEL =
   /add to (cart|bag|basket)|buy (it )?now|in den warenkorb|ajouter au panier|(añadir|agregar) a|adicionar ao|comprar|aggiungi al|in winkelwagen|do koszyka|do košíku|в корзину|купить|カートに|加入購物車|加入购物车|장바구니/i;
 const VARIANT_GROUP = /size|colou?r|variant|swatch|größe|farbe|taille|couleur|talla|taglia/i;
+// An option with an empty value is a prompt, such as "Choose a size".
+const VARIANT_SELECTOR =
+  'option:not([value=""]), input[type=radio], [role=radio], [role=option], button';
 const MAX_LABEL_LENGTH = 60;
 const MAX_VARIANT_COUNT = 150;
 
@@ -45,9 +48,7 @@ function toVariantOption(element: Element): VariantOption {
 }
 
 export function readVariantOptions(): VariantOption[] {
-  return [
-    ...document.querySelectorAll('option, input[type=radio], [role=radio], [role=option], button'),
-  ]
+  return [...document.querySelectorAll(VARIANT_SELECTOR)]
     .filter(
       (element) =>
         isInVariantGroup(element) && getVisibleTarget(element.closest('select') ?? element),

@@ -4,6 +4,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 import type { FollowedPrice } from '../../core/tasks/Task';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { computeChartLayout } from './computeChartLayout';
 
 interface PriceChartProps {
@@ -18,6 +19,7 @@ const AREA_FRACTION = 0.15;
 /** Decorative: the text beside it states the same prices. */
 export function PriceChart({ history, height, limit }: PriceChartProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const gradientId = useId().replace(/\W/g, '');
   const [width, setWidth] = useState(0);
   const { linePath, endX, endY, limitY } = computeChartLayout(history, {
@@ -62,7 +64,7 @@ export function PriceChart({ history, height, limit }: PriceChartProps): ReactEl
           <Circle cx={endX} cy={endY} r={DOT_RADIUS} fill={colors.accent} />
         </Svg>
       )}
-      {limitY !== null && (
+      {limitY !== null && !isLargeText && (
         <Text
           variant="caption"
           color="textSecondary"

@@ -24,7 +24,7 @@ export function TaskCard({ task }: { task: Task }): ReactElement {
   const { tasks, device } = useServices();
   const navigation = useAppNavigation();
   const reportFailure = useFailureToast();
-  const formatNextRun = useNextRunFormatter();
+  const formatNextRun = useNextRunFormatter('day');
   const isLargeText = useIsLargeText();
   const isPriceTask = task.conditions.some(isPriceCondition);
 

@@ -116,6 +116,14 @@ test('judges stock for the chosen size', async () => {
   expect(app.listAlerts()).toEqual(['Back in stock at $45.00.']);
 });
 
+test('does not take the prompt of a size list for the selected variant', async () => {
+  const { getTask } = await followPage(
+    `${renderPrice('$45.00')}<select name="size"><option value="">Choose a size<option>9</select>`,
+  );
+
+  expect((await getTask()).followedPrice?.selectedVariant).toBe('');
+});
+
 test('makes no model call on a repeat check of a page that needed the model', async () => {
   const app = await followPage(AMBIGUOUS_PAGE('$45.00'));
   const firstRequestCount = app.requests.length;
