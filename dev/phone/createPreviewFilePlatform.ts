@@ -97,7 +97,7 @@ async function pickFiles(
 
 /** Draws the pickers and the share sheet. `printPdf` runs in the server's Chromium. */
 export function createPreviewFilePlatform(printPdf: PrintPdf): FilePlatform {
-  const createQuoteFiles = (quotes: readonly SampleQuote[]) =>
+  const createQuoteFiles = (quotes: readonly SampleQuote[]): Promise<File[]> =>
     Promise.all(quotes.map((quote) => createQuoteFile(quote, printPdf)));
   return {
     printPdf,
