@@ -9,20 +9,39 @@ const CHARACTER_WIDTH = 8.5;
 const MIN_COLUMN_CHARACTERS = 4;
 const MAX_COLUMN_CHARACTERS = 26;
 
+/** A table that is at most this much wider than its container wraps its cells and does not scroll. */
+const MAX_WRAP_RATIO = 1.7;
+
+function sumWidths(widths: number[]): number {
+  return widths.reduce((sum, width) => sum + width, 0);
+}
+
 /** Estimates widths from text length, because flexbox cannot align columns across rows. */
 function computeColumnWidths(
   table: Tokens.Table,
   fontScale: number,
-  minTotalWidth: number,
+  containerWidth: number,
 ): number[] {
-  const widths = table.header.map((header, columnIndex) => {
-    const lengths = table.rows.map((row) => row[columnIndex]?.text.length ?? 0);
-    const longestLength = Math.max(MIN_COLUMN_CHARACTERS, header.text.length, ...lengths);
-    const textWidth = Math.min(longestLength, MAX_COLUMN_CHARACTERS) * CHARACTER_WIDTH * fontScale;
-    return textWidth + 2 * SPACING.md;
-  });
-  const totalWidth = widths.reduce((sum, width) => sum + width, 0);
-  return widths.map((width) => width * Math.max(1, minTotalWidth / totalWidth));
+  const columns = table.header.map((header, index) => [
+    header.text,
+    ...table.rows.map((row) => row[index]?.text ?? ''),
+  ]);
+  function estimateWidth(texts: string[]): number {
+    const length = Math.max(MIN_COLUMN_CHARACTERS, ...texts.map((text) => text.length));
+    return Math.min(length, MAX_COLUMN_CHARACTERS) * CHARACTER_WIDTH * fontScale + 2 * SPACING.md;
+  }
+  const widths = columns.map(estimateWidth);
+  const totalWidth = sumWidths(widths);
+  if (totalWidth <= containerWidth)
+    return widths.map((width) => (width * containerWidth) / totalWidth);
+
+  const wordWidths = columns.map((texts) => estimateWidth(texts.join(' ').split(' ')));
+  const spareWidth = containerWidth - sumWidths(wordWidths);
+  if (spareWidth < 0 || totalWidth > containerWidth * MAX_WRAP_RATIO) return widths;
+  const growthRatio = spareWidth / (totalWidth - sumWidths(wordWidths));
+  return wordWidths.map(
+    (wordWidth, index) => wordWidth + ((widths[index] ?? wordWidth) - wordWidth) * growthRatio,
+  );
 }
 
 export function MarkdownTable({ table }: { table: Tokens.Table }): ReactElement {

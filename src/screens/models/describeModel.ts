@@ -8,8 +8,8 @@ const MEDIUM_COST_LIMIT = 6;
 function describePrice({ input, output }: ModelPrice): string {
   const blendedPrice = (3 * input + output) / 4;
   if (blendedPrice === 0) return 'free';
-  if (blendedPrice < LOW_COST_LIMIT) return 'low cost';
-  return blendedPrice < MEDIUM_COST_LIMIT ? 'medium cost' : 'high cost';
+  if (blendedPrice < LOW_COST_LIMIT) return 'low\u00A0cost';
+  return blendedPrice < MEDIUM_COST_LIMIT ? 'medium\u00A0cost' : 'high\u00A0cost';
 }
 
 const TOOL_LABELS = { supported: 'Browses', unsupported: 'Chat only', unknown: 'May browse' };

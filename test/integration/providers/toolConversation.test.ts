@@ -93,6 +93,17 @@ const CASES: Record<ProviderKind, { basePath: string; path: string; expectedBody
   custom_openai: { basePath: '/v1', path: '/chat/completions', expectedBody: CHAT_BODY },
 };
 
+/** The mock lists older models. A provider that is not yet tested has the catalogue's. */
+async function selectCatalogModel({
+  services,
+  chatId,
+  provider: { kind, baseUrl },
+}: Awaited<ReturnType<typeof setUpChat>>) {
+  const { id, models } = await services.providers.saveProvider({ kind, baseUrl, apiKey: API_KEY });
+  if (models[0])
+    await services.chats.updateChat(chatId, { modelId: `${id}/${models[0].remoteName}` });
+}
+
 async function completeToolConversation({
   services,
   chatId,
@@ -116,6 +127,7 @@ describe.each(providerKindSchema.options)('%s', (kind) => {
       { kind, apiKey: API_KEY, baseUrl: server.url + basePath },
     );
     expect(chat.testResult.kind).toBe('ok');
+    await selectCatalogModel(chat);
 
     expect(await completeToolConversation(chat)).toBe('Friday it is.');
 

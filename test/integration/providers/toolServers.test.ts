@@ -1,6 +1,7 @@
 import {
   createMcpHandler,
   WebStandardStreamableHTTPServerTransport,
+  type Transport,
 } from '@modelcontextprotocol/server';
 import { firstValueFrom } from 'rxjs';
 import { describe, expect, test } from 'vitest';
@@ -37,13 +38,38 @@ const startLegacyServer: StartServer = (...parameters) => {
   };
 };
 
+/** The deprecated HTTP+SSE transport, which the server package no longer includes. */
+const startSseServer: StartServer = (...parameters) => {
+  let transport: Transport;
+  return async (request) => {
+    if (request.url.endsWith('?session')) {
+      transport.onmessage?.(await request.json());
+      return new Response(null, { status: 202 });
+    }
+    if (request.method !== 'GET') return new Response(null, { status: 405 });
+    const stream = new ReadableStream({
+      async start(controller) {
+        const sendEvent = async (name: string, data: string) =>
+          controller.enqueue(new TextEncoder().encode(`event: ${name}\ndata: ${data}\n\n`));
+        transport = {
+          start: () => sendEvent('endpoint', '?session'),
+          send: (message) => sendEvent('message', JSON.stringify(message)),
+          close: async () => controller.close(),
+        };
+        await createPantryServer(...parameters).connect(transport);
+      },
+    });
+    return new Response(stream, { headers: { 'content-type': 'text/event-stream' } });
+  };
+};
+
 async function setUpServer(startServer = startCurrentServer, token = TOKEN) {
   const items = ['coffee'];
   const host = { handleRequest: startServer(items) };
   const fetchProvider = createScriptedProviderFetch();
   const chat = await setUpChat({
     async fetch(input, init) {
-      if (String(input) !== SERVER_URL) return fetchProvider(input, init);
+      if (!String(input).startsWith(SERVER_URL)) return fetchProvider(input, init);
       const request = new Request(input, init);
       const isAuthorized = request.headers.get('authorization') === `Bearer ${TOKEN}`;
       return isAuthorized ? host.handleRequest(request) : new Response(null, { status: 401 });
@@ -123,6 +149,14 @@ describe.each([
   test('reports a rejected token', async () => {
     expect((await setUpServer(startServer, 'wrong-token')).status).toBe('unauthorized');
   });
+});
+
+test('falls back to the HTTP+SSE transport', async () => {
+  const { items, approveRequest } = await setUpServer(startSseServer);
+
+  await approveRequest();
+
+  expect(items).toContain('oat milk');
 });
 
 test('sends no call when the approval is declined', async () => {
