@@ -14,6 +14,10 @@ export interface McpConnection {
   closeConnection(): Promise<void>;
 }
 
+export function isToolCallRequest(init: RequestInit | undefined): boolean {
+  return String(init?.body).includes('"method":"tools/call"');
+}
+
 export class McpConnectionError extends Error {
   constructor(readonly status: ToolServerStatus) {
     super(`Tool server connection failed with status ${status}`);

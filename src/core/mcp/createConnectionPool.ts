@@ -1,7 +1,12 @@
 import type { Clock } from '../device/Clock';
 import type { Keychain } from '../device/DevicePlatform';
 import type { AuditedFetch } from '../network/createAuditedFetch';
-import { McpConnectionError, type CallOutcome, type McpConnection } from './McpConnection';
+import {
+  isToolCallRequest,
+  McpConnectionError,
+  type CallOutcome,
+  type McpConnection,
+} from './McpConnection';
 import type { ToolDefinition, ToolServer } from './ToolServer';
 
 /** A run waits for its tools, so a silent server may delay a reply by this much. */
@@ -49,7 +54,7 @@ async function connectServer(
   const { openMcpConnection } = await import('./openMcpConnection');
   const token = await keychain.getSecret(server.tokenRef);
   const fetch: typeof globalThis.fetch = (input, init) => {
-    const isToolCall = String(init?.body).includes('"method":"tools/call"');
+    const isToolCall = isToolCallRequest(init);
     return auditedFetch({
       recipientKind: 'tool_server',
       purpose: isToolCall ? `Use a tool of ${server.name}` : `List the tools of ${server.name}`,

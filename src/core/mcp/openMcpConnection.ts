@@ -8,10 +8,17 @@ import {
   type Transport,
 } from '@modelcontextprotocol/client';
 import { CfWorkerJsonSchemaValidator } from '@modelcontextprotocol/client/validators/cf-worker';
-import { McpConnectionError, type CallOutcome, type McpConnection } from './McpConnection';
+import { createSerialQueue } from '../database/createSerialQueue';
+import {
+  isToolCallRequest,
+  McpConnectionError,
+  type CallOutcome,
+  type McpConnection,
+} from './McpConnection';
 import type { ToolDefinition, ToolServerStatus } from './ToolServer';
 
 const CLIENT_INFO = { name: 'ai-task-agent', version: '1.0.0' };
+const INVALID_PARAMS_CODE = -32602;
 const CALL_TIMEOUT_MS = 120_000;
 const SSE_FALLBACK_STATUSES = [400, 404, 405];
 
@@ -22,9 +29,11 @@ interface ConnectionOptions {
   signal: AbortSignal;
 }
 
-/** The HTTP status of the latest request, or null while it has no response. */
+/** Each status is null while its request has no response. */
 interface HttpState {
   latestStatus: number | null;
+  /** Only the status of the call itself proves that the server did not execute it. */
+  toolCallStatus: number | null;
 }
 
 function classifyHttpStatus(status: number | null): ToolServerStatus {
@@ -64,7 +73,8 @@ function readResultText({ content, structuredContent }: CallToolResult): string 
 }
 
 function classifyCallError(error: unknown, status: number | null): CallOutcome {
-  if (status === 400 || status === 404) return { kind: 'session_expired' };
+  const isInvalidInput = error instanceof ProtocolError && error.code === INVALID_PARAMS_CODE;
+  if ((status === 400 || status === 404) && !isInvalidInput) return { kind: 'session_expired' };
   if (status !== null && [401, 403, 429].includes(status)) return { kind: 'rejected' };
   if (error instanceof ProtocolError)
     return { kind: 'answered', text: error.message, isError: true };
@@ -104,6 +114,7 @@ async function connectClient(
     state.latestStatus = null;
     const response = await fetch(String(input), init);
     state.latestStatus = response.status;
+    if (isToolCallRequest(init)) state.toolCallStatus = response.status;
     return response;
   };
   // The optional notification stream would hold a connection open for as long as the app runs.
@@ -127,7 +138,9 @@ async function connectClient(
 
 /** Throws `McpConnectionError`. The client library's errors are dropped: they can quote a header. */
 export async function openMcpConnection(options: ConnectionOptions): Promise<McpConnection> {
-  const state: HttpState = { latestStatus: null };
+  const state: HttpState = { latestStatus: null, toolCallStatus: null };
+  // Calls run one at a time, so that `toolCallStatus` belongs to one call.
+  const enqueueCall = createSerialQueue();
   function throwConnectionError(): never {
     throw new McpConnectionError(classifyHttpStatus(state.latestStatus));
   }
@@ -138,17 +151,23 @@ export async function openMcpConnection(options: ConnectionOptions): Promise<Mcp
       const { tools } = await client.listTools(undefined, { signal }).catch(throwConnectionError);
       return tools.map(toToolDefinition);
     },
-    async callTool(name, input, signal) {
-      try {
-        const result = await client.callTool(
-          { name, arguments: input },
-          { signal, timeout: CALL_TIMEOUT_MS },
-        );
-        return { kind: 'answered', text: readResultText(result), isError: result.isError === true };
-      } catch (error) {
-        return classifyCallError(error, state.latestStatus);
-      }
-    },
+    callTool: (name, input, signal) =>
+      enqueueCall<CallOutcome>(async () => {
+        state.toolCallStatus = null;
+        try {
+          const result = await client.callTool(
+            { name, arguments: input },
+            { signal, timeout: CALL_TIMEOUT_MS },
+          );
+          return {
+            kind: 'answered',
+            text: readResultText(result),
+            isError: result.isError === true,
+          };
+        } catch (error) {
+          return classifyCallError(error, state.toolCallStatus);
+        }
+      }),
     closeConnection: () => client.close(),
   };
 }

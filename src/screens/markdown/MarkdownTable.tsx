@@ -10,7 +10,7 @@ const MIN_COLUMN_CHARACTERS = 4;
 const MAX_COLUMN_CHARACTERS = 26;
 
 /** A table that is at most this much wider than its container wraps its cells and does not scroll. */
-const MAX_WRAP_RATIO = 1.7;
+const MAX_WRAP_RATIO = 2;
 
 function sumWidths(widths: number[]): number {
   return widths.reduce((sum, width) => sum + width, 0);

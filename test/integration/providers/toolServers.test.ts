@@ -196,6 +196,23 @@ test('ends the run with an unknown outcome when a call gets no response', async 
   expect(run.endReason).toEqual({ kind: 'outcome_unknown' });
 });
 
+test('does not repeat a call that a gateway answers with 502', async () => {
+  const { host, approveRequest } = await setUpServer(startLegacyServer);
+  let callCount = 0;
+  const loseResponse: HandleRequest = async (request) => {
+    if (!(await request.text()).includes('tools/call')) return new Response(null, { status: 404 });
+    callCount += 1;
+    return new Response(null, { status: 502 });
+  };
+
+  const run = await approveRequest(REQUEST, () => (host.handleRequest = loseResponse));
+
+  expect({ callCount, endReason: run.endReason }).toEqual({
+    callCount: 1,
+    endReason: { kind: 'outcome_unknown' },
+  });
+});
+
 test('answers without the tools of an unreachable server', async () => {
   const { host, completeRun, listMessages } = await setUpServer();
   host.handleRequest = rejectRequest;
