@@ -159,3 +159,8 @@ body > div[style*='safe-area-inset-top'] {
   background: #0a84ff;
   mask: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='1.3' stroke-linecap='round'%3E%3Cpath d='M2 7V6q0-4 4-4h1m10 0h1q4 0 4 4v1m0 10v1q0 4-4 4h-1M7 22H6q-4 0-4-4v-1M8 8v2m8-2v2m-4-2v5h-1m-3 3q4 3 8 0'/%3E%3C/svg%3E");
 }
+
+/* Expo shows this badge while a lazily imported module loads. */
+.__expo_fast_refresh {
+  display: none !important;
+}
