@@ -19,6 +19,13 @@ const CHANNEL_NAMES: Record<LocalNotification['channel'], string> = {
   run_updates: 'Job updates',
 };
 
+/** Android only. The icon is declared in app.json. */
+export const NOTIFICATION_APPEARANCE = {
+  smallIcon: 'ic_notification',
+  color: '#0B6B4F',
+  pressAction: { id: 'default', launchActivity: 'default' },
+};
+
 /** Android reports a permission that was never requested as denied. */
 function toPermissionStatus({
   authorizationStatus,
@@ -76,7 +83,7 @@ export function createNotificationCenter(operatingSystem: 'ios' | 'android'): No
         title: formatText(title),
         body: formatText(body),
         data: target,
-        android: { channelId: channel, pressAction: { id: 'default' }, showTimestamp: true },
+        android: { ...NOTIFICATION_APPEARANCE, channelId: channel, showTimestamp: true },
         ios: { threadId: channel, sound: 'default' },
       });
     },

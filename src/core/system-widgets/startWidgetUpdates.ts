@@ -1,0 +1,67 @@
+import { distinctUntilChanged, map, Subscription, type Observable } from 'rxjs';
+import { createSerialQueue } from '../database/createSerialQueue';
+import type { DevicePlatform } from '../device/DevicePlatform';
+import type { HomeService } from '../home/HomeService';
+import {
+  SYSTEM_WIDGET_NAMES,
+  type SystemWidgetName,
+  type SystemWidgets,
+  type WidgetTimeline,
+} from './SystemWidgets';
+import {
+  createMeetingTimeline,
+  createNeedsYouTimeline,
+  createPricesTimeline,
+  EMPTY_CONTENT,
+} from './widgetTimelines';
+
+export interface WidgetUpdates {
+  /** Replaces what the system stores for each widget with its empty state. */
+  clearWidgets(): Promise<void>;
+  stopUpdates(): void;
+}
+
+/** Writes a widget only when its content changes, because the system limits refreshes. */
+export function startWidgetUpdates(dependencies: {
+  platform: Pick<DevicePlatform, 'clock' | 'locale'> & { systemWidgets: SystemWidgets };
+  home: HomeService;
+}): WidgetUpdates {
+  const { home, platform } = dependencies;
+  const { clock, systemWidgets } = platform;
+  const locale = platform.locale.languageTag;
+  const enqueue = createSerialQueue();
+  const updateWidget: SystemWidgets['updateWidget'] = (name, timeline) =>
+    enqueue(() => systemWidgets.updateWidget(name, timeline));
+
+  const timelines: Record<SystemWidgetName, Observable<WidgetTimeline>> = {
+    NeedsYou: home.observeNeedsYou().pipe(map(createNeedsYouTimeline)),
+    NextMeeting: home
+      .observeNextMeeting()
+      .pipe(map((state) => createMeetingTimeline(state, { locale, zone: clock.getTimeZone() }))),
+    FollowedPrices: home
+      .observeFollowedPrices()
+      .pipe(map((tasks) => createPricesTimeline(tasks, locale))),
+  };
+  const subscription = new Subscription();
+  for (const name of SYSTEM_WIDGET_NAMES) {
+    subscription.add(
+      timelines[name]
+        .pipe(
+          distinctUntilChanged((first, second) => JSON.stringify(first) === JSON.stringify(second)),
+        )
+        .subscribe({
+          next: (timeline) => void updateWidget(name, timeline).catch(console.error),
+          error: console.error,
+        }),
+    );
+  }
+
+  return {
+    stopUpdates: () => subscription.unsubscribe(),
+    async clearWidgets() {
+      for (const name of SYSTEM_WIDGET_NAMES) {
+        await updateWidget(name, [{ startsAt: 0, content: EMPTY_CONTENT[name] }]);
+      }
+    },
+  };
+}
