@@ -13,6 +13,10 @@ export function buildToolCall(toolName: string, input: Record<string, unknown>):
   return { kind: 'tool_call', toolName, input };
 }
 
+export function buildActions(...actions: object[]): ReplyPart {
+  return buildToolCall('act_on_page', { actions });
+}
+
 export function toMessagePart(part: ReplyPart, callId: string): MessagePart {
   if (part.kind === 'text') return part;
   const inputJson = JSON.stringify(part.input);

@@ -1,6 +1,7 @@
 import { findControl, readScriptedPage, type ScriptedPage } from '../readScriptedPage';
-import { buildText, buildToolCall, type ReplyPart } from '../replyBuilders';
+import { buildActions, buildText, buildToolCall, type ReplyPart } from '../replyBuilders';
 import type { Scenario, ScriptedTurn } from '../Scenario';
+import { buildFieldActions } from './buildFieldActions';
 import {
   formatTime,
   parseTableRequest,
@@ -55,10 +56,6 @@ export const bookTableScenario: Scenario = {
   },
 };
 
-function buildActions(...actions: object[]): ReplyPart {
-  return buildToolCall('act_on_page', { actions });
-}
-
 function openFirstResult({ toolCalls }: ScriptedTurn): ReplyPart[] {
   const searchCall = toolCalls.find(({ toolName }) => toolName === 'search_web');
   const url = /^https?:\/\/\S+$/m.exec(searchCall?.resultText ?? '')?.[0];
@@ -103,18 +100,8 @@ function chooseTime(page: ScriptedPage, { timeMinutes }: TableRequest): ReplyPar
 function fillContactDetails(page: ScriptedPage, turn: ScriptedTurn): ReplyPart[] | null {
   const continueButton = findControl(page, 'button', /^continue/i);
   if (!continueButton) return null;
-  const description = turn.tools.find(({ name }) => name === 'act_on_page')?.description ?? '';
-  const savedFields = /X one of: (.*)\./.exec(description)?.[1]?.split(', ') ?? [];
-
-  const actions = [];
-  for (const { name, profileField, question } of CONTACT_FIELDS) {
-    const field = findControl(page, 'textbox', name);
-    if (!field || field.value) continue;
-    const answer = turn.toolCalls.find(({ inputJson }) => inputJson.includes(question))?.resultText;
-    const value = savedFields.includes(profileField) ? `{{profile.${profileField}}}` : answer;
-    if (value === undefined) return [buildToolCall('ask_user', { question })];
-    actions.push({ action: 'type', ref: field.ref, value });
-  }
+  const actions = buildFieldActions(page, turn, CONTACT_FIELDS);
+  if (!Array.isArray(actions)) return [actions];
   return [buildActions(...actions, { action: 'click', ref: continueButton.ref })];
 }
 

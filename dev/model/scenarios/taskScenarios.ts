@@ -1,5 +1,5 @@
 import { TRAIL_RUNNERS_URL } from '../../sites/shop/products';
-import { findControl, readScriptedPage } from '../readScriptedPage';
+import { readScriptedPage } from '../readScriptedPage';
 import { buildText, buildToolCall, type ReplyPart } from '../replyBuilders';
 import type { Scenario, ScriptedTurn } from '../Scenario';
 
@@ -86,47 +86,8 @@ const scheduledCheckScenario: Scenario = {
   },
 };
 
-const buyProductScenario: Scenario = {
-  exampleRequest: 'Buy the trail runners in size 9 for me',
-  isMatch: (userText) => /^buy\b.*\b(for me|runners|shoes)\b/is.test(userText),
-  createReply({ userText, toolCalls }) {
-    if (toolCalls.length === 0)
-      return [buildToolCall('open_page', { url: findUrl(userText) ?? TRAIL_RUNNERS_URL })];
-    const page = readScriptedPage(toolCalls);
-    if (findControl(page, 'link', /checkout/i)) {
-      const price = /\$\d+\.\d{2}/.exec(page.textLines.join('\n'))?.[0] ?? 'the listed price';
-      const limit = /still \$([\d.]+)/.exec(userText)?.[1];
-      const warning =
-        Number(price.slice(1)) > Number(limit)
-          ? `, which is more than the $${limit} you asked for`
-          : '';
-      return [
-        buildText(
-          `It’s in your cart at **${price}**${warning}. Nothing has been paid. [Go to checkout](${new URL('/checkout', page.url).href})`,
-        ),
-      ];
-    }
-    const sizeSelect = findControl(page, 'select', /size/i);
-    const addButton = findControl(page, 'button', /add to cart/i);
-    if (!sizeSelect || !addButton || toolCalls.length > 3)
-      return [buildText('I couldn’t add it to the cart, so nothing was bought.')];
-    const answer = toolCalls.find(({ toolName }) => toolName === 'ask_user')?.resultText;
-    const size = /size (\d+(?:\.5)?)/i.exec(userText)?.[1] ?? /\d+(\.5)?/.exec(answer ?? '')?.[0];
-    if (!size)
-      return [
-        buildToolCall('ask_user', { question: 'Which size?', choices: ['8', '9', '9.5', '10'] }),
-      ];
-    const actions = [
-      { action: 'select', ref: sizeSelect.ref, value: size },
-      { action: 'click', ref: addButton.ref },
-    ];
-    return [buildToolCall('act_on_page', { actions })];
-  },
-};
-
 export const TASK_SCENARIOS: readonly Scenario[] = [
   scheduledCheckScenario,
-  buyProductScenario,
   watchCampsiteScenario,
   watchPriceScenario,
 ];

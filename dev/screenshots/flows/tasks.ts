@@ -28,7 +28,7 @@ export const runFlow: ScreenshotFlow = async ({ page, control, loadSampleData },
   await capture('task-edit');
   await goBack();
   await getButton(page, 'Buy it for me').click();
-  await getText(page, /checkout/i)
+  await getText(page, /Sign in yourself|Which size/)
     .first()
     .waitFor();
   await capture('task-buy');

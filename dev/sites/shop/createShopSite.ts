@@ -1,10 +1,12 @@
 import type { DemoSite, SiteResponse } from '../DemoSite';
-import { createProducts, SHOP_HOST, type CartItem } from './products';
+import { createCheckout } from './createCheckout';
+import { createProducts, SHOP_HOST, type CartItem, type Order } from './products';
 import { renderShopLayout } from './renderShopLayout';
 import { renderCartPage, renderCataloguePage, renderProductPage } from './shopPages';
 
 export interface ShopSite extends DemoSite {
   readonly cart: readonly CartItem[];
+  readonly orders: readonly Order[];
   /** Changes the price of the trail runners. */
   setPrice(priceMinor: number): void;
   /** Replaces the sold-out sizes of the trail runners. */
@@ -15,6 +17,7 @@ export function createShopSite(): ShopSite {
   const products = createProducts();
   const [trailRunners] = products;
   const cart: CartItem[] = [];
+  const checkout = createCheckout(cart);
 
   function addToCart(fields: URLSearchParams): SiteResponse {
     const product = products.find(({ slug }) => slug === fields.get('product'));
@@ -25,13 +28,15 @@ export function createShopSite(): ShopSite {
         body: renderShopLayout('Not available', '<h1>That size isn’t available</h1>'),
       };
     }
-    cart.push({ product, size });
+    // The demo has one cart for all visitors, so it keeps only the latest item.
+    cart.splice(0, cart.length, { product, size });
     return { status: 303, headers: { location: '/cart' } };
   }
 
   return {
     host: SHOP_HOST,
     cart,
+    orders: checkout.orders,
     searchListings: products.map(({ slug, name, description }) => ({
       title: `${name} · Ridgeline`,
       url: `https://${SHOP_HOST}/products/${slug}`,
@@ -40,7 +45,11 @@ export function createShopSite(): ShopSite {
     })),
     setPrice: (priceMinor) => void (trailRunners.priceMinor = priceMinor),
     setSoldOutSizes: (sizes) => void (trailRunners.soldOutSizes = sizes),
-    handleRequest({ method, url: { pathname }, body }) {
+    handleRequest(request) {
+      const checkoutResponse = checkout.handleRequest(request);
+      if (checkoutResponse) return checkoutResponse;
+      const { method, body } = request;
+      const { pathname } = request.url;
       if (method === 'POST' && pathname === '/cart/add')
         return addToCart(new URLSearchParams(body));
       if (pathname === '/') return { body: renderCataloguePage(products) };

@@ -14,6 +14,12 @@ export interface CartItem {
   size: string;
 }
 
+export interface Order {
+  reference: string;
+  description: string;
+  totalMinor: number;
+}
+
 export const SHOP_HOST = 'ridgeline.example';
 export const TRAIL_RUNNERS_URL = `https://${SHOP_HOST}/products/trail-runners`;
 
