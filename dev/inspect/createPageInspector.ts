@@ -1,6 +1,7 @@
 import { filter, firstValueFrom, tap } from 'rxjs';
 import { createServices } from '../../src/app/createServices';
 import type { Browser } from '../../src/core/browser/Browser';
+import { createPageOpener } from '../../src/core/browser/createPageOpener';
 import type { ModelRequest } from '../../src/core/models/ModelClient';
 import { isRunActive, type Run } from '../../src/core/runs/Run';
 import type { RunService } from '../../src/core/runs/RunService';
@@ -35,7 +36,8 @@ export async function createPageInspector(
     script: (request: ModelRequest) => script.createReply(request),
   });
   const platform = { ...createFakeDevice({ fetch }), sqlite: createNodeSqliteDriver(), browser };
-  const { auditLog, providers, chats, runs, closeServices } = await createServices(platform);
+  const { auditLog, providers, chats, runs, sites, closeServices } = await createServices(platform);
+  const pageOpener = createPageOpener({ platform, auditLog, sites });
   const provider = await providers.saveProvider({ kind: 'gemini', apiKey: 'inspect' });
   await providers.testProvider(provider.id);
 
@@ -56,8 +58,7 @@ export async function createPageInspector(
       const snapshot = lastResult?.text ?? '';
       const hasFailed = lastResult?.isError && promptCount === 0;
       const error = hasFailed ? snapshot.split('\n')[0] : script.getError();
-      const price =
-        error || !shouldReadPrice ? null : await readPagePrice(platform, auditLog, request.url);
+      const price = error || !shouldReadPrice ? null : await readPagePrice(pageOpener, request.url);
       return { snapshot, promptCount, price, durationMs, ...(error && { error }) };
     },
   };

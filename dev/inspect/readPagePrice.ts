@@ -1,13 +1,10 @@
-import type { AuditLog } from '../../src/core/audit/AuditLog';
-import { createPageOpener } from '../../src/core/browser/createPageOpener';
-import { createProfileIdResolver } from '../../src/core/browser/createProfileIdResolver';
+import type { PageOpener } from '../../src/core/browser/createPageOpener';
 import { PageError } from '../../src/core/browser/driver/PageError';
 import { checkUrl } from '../../src/core/browser/policy/checkUrl';
 import { getCurrencyExponent } from '../../src/core/money/getCurrencyExponent';
 import { loadProductFacts } from '../../src/core/prices/loadProductFacts';
 import { rankPrices } from '../../src/core/prices/rankPrices';
 import { selectPrice } from '../../src/core/prices/selectPrice';
-import type { Platform } from '../../src/core/services/Platform';
 
 export interface InspectedPrice {
   /** A decimal such as `39.00`. */
@@ -17,14 +14,11 @@ export interface InspectedPrice {
 
 /** Loads `url` as a price check does, and returns what it reads without a model. */
 export async function readPagePrice(
-  platform: Pick<Platform, 'browser' | 'clock' | 'cryptography'>,
-  auditLog: AuditLog,
+  pageOpener: PageOpener,
   url: string,
 ): Promise<InspectedPrice | null> {
   const urlCheck = checkUrl(url, [url]);
   if (urlCheck.kind === 'refused') return null;
-  const getProfileId = createProfileIdResolver(platform.cryptography);
-  const pageOpener = createPageOpener({ platform, auditLog, getProfileId });
   try {
     const price = selectPrice(rankPrices(await loadProductFacts(pageOpener, urlCheck.url)));
     if (!price) return null;

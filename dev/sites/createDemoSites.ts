@@ -2,10 +2,14 @@ import type { DemoSite } from './DemoSite';
 import { createRestaurantSite } from './restaurant/createRestaurantSite';
 import { createCampsiteSite } from './createCampsiteSite';
 import { createShopSite } from './shop/createShopSite';
+import { createPaymentSite } from './shop/createPaymentSite';
+import { createBankSite } from './createBankSite';
 
 const SITE_FACTORIES = {
   restaurant: createRestaurantSite,
   shop: createShopSite,
+  payment: createPaymentSite,
+  bank: createBankSite,
   campsite: createCampsiteSite,
 } satisfies Record<string, () => DemoSite>;
 

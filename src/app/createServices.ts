@@ -10,7 +10,7 @@ import type { Platform } from '../core/services/Platform';
 import type { Services } from '../core/services/Services';
 import { createSettingsService } from '../core/settings/createSettingsService';
 import { createPageOpener } from '../core/browser/createPageOpener';
-import { createProfileIdResolver } from '../core/browser/createProfileIdResolver';
+import { createSiteService } from '../core/sites/createSiteService';
 import { createHomeServices } from '../core/home/createHomeServices';
 import type { RunService } from '../core/runs/RunService';
 import { createTaskServices } from '../core/tasks/createTaskServices';
@@ -36,7 +36,11 @@ export async function createServices(
   const toolServers = createToolServerService(base);
   const { files, attachments } = createFileServices(base);
   const downloads = createDownloadCollector(files);
-  const browserTools = downloads.reportDownloads(createBrowserTools({ ...base, downloads }));
+  const sites = await createSiteService(base);
+  const pageOpener = createPageOpener({ ...base, sites });
+  const browserTools = downloads.reportDownloads(
+    createBrowserTools({ ...base, sites, pageOpener, files, downloads }),
+  );
   const runs: RunService = await createRunService({
     database,
     chats,
@@ -53,10 +57,6 @@ export async function createServices(
     ],
     toolInstructions: BROWSER_INSTRUCTIONS,
   });
-  const pageOpener = createPageOpener({
-    ...base,
-    getProfileId: createProfileIdResolver(cryptography),
-  });
   const { tasks, notifications } = createTaskServices({
     ...base,
     models,
@@ -71,6 +71,7 @@ export async function createServices(
     notifications,
     files,
     attachments,
+    sites,
     device: platform,
     settings,
     auditLog,

@@ -10,6 +10,7 @@ import { taskScreens } from '../../screens/tasks/taskScreens';
 import { toolServerScreens } from '../../screens/mcp/toolServerScreens';
 import { spendingScreens } from '../../screens/spending/spendingScreens';
 import { fileScreens } from '../../screens/files/fileScreens';
+import { siteScreens } from '../../screens/sites/siteScreens';
 
 /** One entry per area. */
 export const stackScreens: readonly ScreenDefinition[] = [
@@ -20,6 +21,7 @@ export const stackScreens: readonly ScreenDefinition[] = [
   ...profileScreens,
   ...providerScreens,
   ...runScreens,
+  ...siteScreens,
   ...spendingScreens,
   ...toolServerScreens,
   ...taskScreens,

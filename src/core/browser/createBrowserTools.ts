@@ -3,9 +3,9 @@ import { userProfileSetting } from '../profile/UserProfile';
 import type { Platform } from '../services/Platform';
 import type { SettingsService } from '../settings/SettingsService';
 import type { ToolContext, ToolSource } from '../tools/Tool';
-import type { Database } from '../database/Database';
-import { createPageOpener } from './createPageOpener';
-import { createProfileIdResolver } from './createProfileIdResolver';
+import type { FileService } from '../files/FileService';
+import type { SiteService } from '../sites/SiteService';
+import type { PageOpener } from './createPageOpener';
 import { listSetFields } from './policy/profilePlaceholders';
 import { createActOnPageTool } from './tools/createActOnPageTool';
 import { createOpenPageTool } from './tools/createOpenPageTool';
@@ -20,14 +20,14 @@ export interface BrowserToolDependencies {
   platform: Platform;
   settings: SettingsService;
   auditLog: AuditLog;
-  database: Database;
+  sites: SiteService;
+  pageOpener: PageOpener;
+  files: FileService;
   downloads: DownloadCollector;
 }
 
 export function createBrowserTools(dependencies: BrowserToolDependencies): ToolSource {
-  const { platform, settings, auditLog } = dependencies;
-  const getProfileId = createProfileIdResolver(platform.cryptography);
-  const pageOpener = createPageOpener({ platform, auditLog, getProfileId });
+  const { platform, settings, auditLog, pageOpener } = dependencies;
   const runBrowsers = new WeakMap<ToolContext, RunBrowser>();
 
   function getRunBrowser(context: ToolContext): RunBrowser {

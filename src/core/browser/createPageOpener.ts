@@ -1,6 +1,6 @@
 import type { AuditLog } from '../audit/AuditLog';
 import type { Platform } from '../services/Platform';
-import type { GetProfileId } from './createProfileIdResolver';
+import type { SiteService } from '../sites/SiteService';
 import { openPageDriver, type PageDriverOptions } from './driver/openPageDriver';
 import type { PageDriver } from './driver/PageDriver';
 
@@ -11,7 +11,7 @@ export interface OpenPageOptions extends Pick<PageDriverOptions, 'onEvent' | 'an
 }
 
 export interface PageOpener {
-  getProfileId: GetProfileId;
+  getProfileId: SiteService['getProfileId'];
   /** Returns a driver in the profile of `url`. The caller loads the URL and closes the page. */
   createDriver(url: string, options: OpenPageOptions): Promise<PageDriver>;
 }
@@ -20,9 +20,10 @@ export interface PageOpener {
 export function createPageOpener(dependencies: {
   platform: Pick<Platform, 'browser' | 'clock'>;
   auditLog: AuditLog;
-  getProfileId: GetProfileId;
+  sites: SiteService;
 }): PageOpener {
-  const { platform, auditLog, getProfileId } = dependencies;
+  const { platform, auditLog, sites } = dependencies;
+  const { getProfileId } = sites;
   return {
     getProfileId,
     async createDriver(url, { purpose, runId, onEvent, answerDialog }) {

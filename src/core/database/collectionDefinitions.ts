@@ -8,6 +8,7 @@ import { runStepCollection } from '../runs/runStepCollection';
 import { settingCollection } from '../settings/settingCollection';
 import { taskCollections } from '../tasks/taskCollections';
 import { fileCollection } from '../files/fileCollection';
+import { siteSessionCollection } from '../sites/siteSessionCollection';
 
 /** RxDB's free build allows 13 open collections in one process. */
 export const collectionDefinitions = {
@@ -20,5 +21,6 @@ export const collectionDefinitions = {
   run_steps: runStepCollection,
   runs: runCollection,
   settings: settingCollection,
+  site_sessions: siteSessionCollection,
   ...taskCollections,
 };

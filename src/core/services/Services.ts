@@ -10,6 +10,7 @@ import type { TaskServices } from '../tasks/TaskService';
 import type { ToolServerService } from '../mcp/ToolServerService';
 import type { SpendingService } from '../spending/SpendingService';
 import type { FileServices } from '../files/createFileServices';
+import type { SiteService } from '../sites/SiteService';
 
 /** What screens may call. */
 export interface Services extends FileServices, TaskServices, HomeServices {
@@ -22,6 +23,7 @@ export interface Services extends FileServices, TaskServices, HomeServices {
   readonly toolServers: ToolServerService;
   readonly chats: ChatService;
   readonly runs: RunService;
+  readonly sites: SiteService;
   /** Stops active runs and closes the database. */
   closeServices(): Promise<void>;
 }

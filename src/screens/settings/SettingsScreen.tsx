@@ -7,6 +7,7 @@ import { UserProfileRow } from '../profile/UserProfileRow';
 import { ProvidersRow } from '../providers/ProvidersRow';
 import { ToolServersRow } from '../mcp/ToolServersRow';
 import { SpendingRow } from '../spending/SpendingRow';
+import { SiteSessionsRow } from '../sites/SiteSessionsRow';
 
 /** Each row belongs to its area and reads its own data. */
 export function SettingsScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
     <Screen header={<LargeHeader title="Settings" />}>
       <ListGroup>
         <UserProfileRow />
+        <SiteSessionsRow />
       </ListGroup>
       <ListGroup footer="No account, no analytics, no ads. Your chats are stored on this phone.">
         <ProvidersRow />
