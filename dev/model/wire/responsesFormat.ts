@@ -52,14 +52,12 @@ function convertItems(items: z.infer<typeof itemSchema>[]): ModelMessage[] {
     } else {
       // The text and the calls of one reply arrive as separate items.
       if (messages.at(-1)?.role !== 'assistant') messages.push({ role: 'assistant', parts: [] });
-      messages
-        .at(-1)
-        ?.parts.push({
-          kind: 'tool_call',
-          callId: item.call_id,
-          toolName: item.name,
-          inputJson: item.arguments,
-        });
+      messages.at(-1)?.parts.push({
+        kind: 'tool_call',
+        callId: item.call_id,
+        toolName: item.name,
+        inputJson: item.arguments,
+      });
     }
   }
   return messages;
