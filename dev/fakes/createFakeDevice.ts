@@ -8,9 +8,10 @@ import { createFakeSystemUi, type FakeSystemUi } from './createFakeSystemUi';
 import { createFakeHomePlatform, type FakeHomePlatform } from './createFakeHomePlatform';
 import { createFakeTaskPlatform, type FakeTaskPlatform } from './createFakeTaskPlatform';
 import { createFakeFilePlatform, type FakeFilePlatform } from './createFakeFilePlatform';
+import { createFakeSystemPlatform, type FakeSystemPlatform } from './createFakeSystemPlatform';
 
 export interface FakeDevice
-  extends FakeFilePlatform, FakeTaskPlatform, FakeHomePlatform, DevicePlatform {
+  extends FakeSystemPlatform, FakeFilePlatform, FakeTaskPlatform, FakeHomePlatform, DevicePlatform {
   readonly clock: FakeClock;
   readonly keychain: FakeKeychain;
   readonly biometrics: FakeBiometrics;
@@ -44,6 +45,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
 
   return {
     ...createFakeTaskPlatform(),
+    ...createFakeSystemPlatform(),
     ...createFakeHomePlatform(),
     ...createFakeFilePlatform(),
     operatingSystem: 'ios',

@@ -19,10 +19,11 @@ import { createPreviewTaskPlatform, type PreviewTaskPlatform } from './createPre
 import { PreviewTimePicker } from './PreviewTimePicker';
 import { withDemoToolServer } from '../mcp/withDemoToolServer';
 import { createPreviewFilePlatform } from './createPreviewFilePlatform';
+import type { FakeSystemPlatform } from '../fakes/createFakeSystemPlatform';
 
 /** The previewed phone: what the app receives, and the controls that the panel and tests use. */
 export interface Preview {
-  readonly platform: PreviewTaskPlatform & AppPlatform;
+  readonly platform: FakeSystemPlatform & PreviewTaskPlatform & AppPlatform;
   readonly server: Bridge['server'];
   readonly biometrics: PreviewBiometrics;
   readonly display: PreviewDisplay;

@@ -19,6 +19,7 @@ import { createToolServerService } from '../core/mcp/createToolServerService';
 import { createDocumentTools } from '../core/documents/createDocumentTools';
 import { createFileServices } from '../core/files/createFileServices';
 import { createDownloadCollector } from '../core/files/createDownloadCollector';
+import { createSystemServices } from '../core/system/createSystemServices';
 
 /** The composition root. It imports no React Native module, so that Node can run it. */
 export async function createServices(
@@ -65,8 +66,20 @@ export async function createServices(
     pageOpener,
   });
 
+  const homeServices = createHomeServices({ ...base, runs, tasks });
+  const systemServices = createSystemServices({
+    ...base,
+    chats,
+    runs,
+    tasks,
+    attachments,
+    notifications,
+    home: homeServices.home,
+  });
+
   return {
-    ...createHomeServices({ ...base, runs, tasks }),
+    ...systemServices,
+    ...homeServices,
     tasks,
     notifications,
     files,
@@ -82,6 +95,7 @@ export async function createServices(
     chats,
     runs,
     async closeServices() {
+      await systemServices.stopSystemServices();
       await tasks.stopScheduler();
       await runs.stopAllRuns();
       await toolServers.closeConnections();

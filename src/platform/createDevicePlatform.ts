@@ -18,6 +18,7 @@ import { createHomePlatform } from './home/createHomePlatform';
 import { createTaskPlatform } from './tasks/createTaskPlatform';
 import { TimePicker } from './tasks/TimePicker';
 import { createFilePlatform } from './files/createFilePlatform';
+import { createSystemPlatform } from './system/createSystemPlatform';
 
 const views = { TimePicker, BrowserView };
 
@@ -39,6 +40,7 @@ export function createDevicePlatform(): Platform & { views: typeof views } {
     sqlite: createSqliteDriver(),
     browser: createDeviceBrowser({ nativeModule: agentBrowserModule, cryptography }),
     ...createTaskPlatform(),
+    ...createSystemPlatform(),
     ...createHomePlatform(),
     ...createFilePlatform(),
     views,

@@ -4,9 +4,11 @@ import type { DevicePlatform } from '../device/DevicePlatform';
 import type { HomePlatform } from '../home/HomeService';
 import type { TaskPlatform } from '../tasks/TaskService';
 import type { FilePlatform } from '../files/FilePlatform';
+import type { SystemPlatform } from '../system/createSystemServices';
 
 /** Everything outside the process. Only an entry point chooses the implementations. */
-export interface Platform extends FilePlatform, TaskPlatform, HomePlatform, DevicePlatform {
+export interface Platform
+  extends SystemPlatform, FilePlatform, TaskPlatform, HomePlatform, DevicePlatform {
   readonly sqlite: SqliteDriver;
   readonly browser: Browser;
 }

@@ -11,9 +11,10 @@ import type { ToolServerService } from '../mcp/ToolServerService';
 import type { SpendingService } from '../spending/SpendingService';
 import type { FileServices } from '../files/createFileServices';
 import type { SiteService } from '../sites/SiteService';
+import type { SystemServices } from '../system/createSystemServices';
 
 /** What screens may call. */
-export interface Services extends FileServices, TaskServices, HomeServices {
+export interface Services extends SystemServices, FileServices, TaskServices, HomeServices {
   readonly device: Omit<DevicePlatform, 'fetch' | 'keychain'>;
   readonly settings: SettingsService;
   readonly auditLog: AuditLog;
