@@ -24,6 +24,20 @@ export function createFakeHomePlatform({
       events$,
       listEvents: async (startsAt, endsAt) =>
         events$.value.filter((event) => event.endsAt > startsAt && event.startsAt < endsAt),
+      async getEvent(eventId) {
+        const event = events$.value.find(({ id }) => id === eventId);
+        if (!event) throw new Error(`No event has eventId ${eventId}`);
+        return { isRecurring: false, hasGuests: false, ...event };
+      },
+      async createEvent(details) {
+        const event = { ...details, id: crypto.randomUUID(), isAllDay: false, isDeclined: false };
+        events$.next([...events$.value, event]);
+      },
+      async updateEvent(eventId, details) {
+        events$.next(
+          events$.value.map((event) => (event.id === eventId ? { ...event, ...details } : event)),
+        );
+      },
     },
     location: {
       ...locationPermission,

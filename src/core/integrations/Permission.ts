@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied']);
+/** `unavailable` means that this phone has no such service. */
+export const permissionStatusSchema = z.enum(['undetermined', 'granted', 'denied', 'unavailable']);
 
 export type PermissionStatus = z.infer<typeof permissionStatusSchema>;
 

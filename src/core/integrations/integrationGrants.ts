@@ -31,6 +31,13 @@ export const integrationGrantsSetting: Setting<Partial<Record<IntegrationName, I
     defaultValue: {},
   };
 
+/** The ids of the providers that may receive each integration's data. */
+export const integrationConsentsSetting: Setting<Partial<Record<IntegrationName, string[]>>> = {
+  key: 'integrationConsents',
+  schema: z.partialRecord(integrationNameSchema, z.array(z.string())),
+  defaultValue: {},
+};
+
 export interface IntegrationGrantService {
   /** Reads the system status first. A revoked permission turns the integration off. */
   getGrant(name: IntegrationName): Promise<IntegrationGrant>;
@@ -38,6 +45,7 @@ export interface IntegrationGrantService {
   observeGrant(name: IntegrationName): Observable<IntegrationGrant>;
   /** Shows the system prompt. The integration stays off when the user denies it. */
   enableIntegration(name: IntegrationName): Promise<IntegrationGrant>;
+  /** Also withdraws the consent given to each provider. */
   disableIntegration(name: IntegrationName): Promise<void>;
 }
 
@@ -77,8 +85,13 @@ export function createIntegrationGrantService({
   async function getGrant(name: IntegrationName): Promise<IntegrationGrant> {
     const systemStatus = (await permissions[name]?.getPermissionStatus()) ?? 'granted';
     const stored = (await settings.getSetting(integrationGrantsSetting))[name] ?? DEFAULT_GRANT;
-    const grant = createGrant(stored.isEnabled, systemStatus);
-    return isSameGrant(grant, stored) ? stored : saveGrant(name, grant);
+    if (stored.systemStatus === systemStatus) return stored;
+    // Closing the system prompt starts this read, so `enableIntegration` may be writing too.
+    await settings.updateSetting(integrationGrantsSetting, (grants) => ({
+      ...grants,
+      [name]: createGrant(grants[name]?.isEnabled ?? false, systemStatus),
+    }));
+    return createGrant(stored.isEnabled, systemStatus);
   }
 
   return {
@@ -97,6 +110,10 @@ export function createIntegrationGrantService({
     },
     async disableIntegration(name) {
       await saveGrant(name, { ...(await getGrant(name)), isEnabled: false });
+      await settings.updateSetting(integrationConsentsSetting, (consents) => ({
+        ...consents,
+        [name]: [],
+      }));
     },
   };
 }

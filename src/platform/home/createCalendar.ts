@@ -4,11 +4,14 @@ import {
   EventStatus,
   getCalendarPermissions,
   getCalendars,
+  getDefaultCalendarSync,
   listEvents,
   requestCalendarPermissions,
-  type ExpoCalendarEvent,
+  ExpoCalendarEvent,
+  type ExpoCalendar,
 } from 'expo-calendar';
-import type { Calendar, CalendarEvent } from '../../core/calendar/Calendar';
+import { Platform } from 'react-native';
+import type { Calendar, CalendarEvent, EventDetails } from '../../core/calendar/Calendar';
 import { toPermissionStatus } from './toPermissionStatus';
 
 /** iOS marks the user's attendee. On Android it has the address of the calendar's owner. */
@@ -32,6 +35,31 @@ async function toCalendarEvent(
   };
 }
 
+/** Android has no default calendar, so the primary one that accepts events is used. */
+async function getDefaultCalendar(): Promise<ExpoCalendar> {
+  if (Platform.OS === 'ios') return getDefaultCalendarSync();
+  const calendars = (await getCalendars(EntityTypes.EVENT)).filter(
+    ({ allowsModifications, isVisible }) => allowsModifications && isVisible !== false,
+  );
+  const calendar = calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0];
+  if (!calendar) throw new Error('No calendar on this phone allows modifications');
+  return calendar;
+}
+
+function toEventProperties({ title, location, startsAt, endsAt }: EventDetails): {
+  title: string;
+  location?: string;
+  startDate: Date;
+  endDate: Date;
+} {
+  return {
+    title,
+    ...(location && { location }),
+    startDate: new Date(startsAt),
+    endDate: new Date(endsAt),
+  };
+}
+
 export function createCalendar(): Calendar {
   return {
     getPermissionStatus: async () => toPermissionStatus(await getCalendarPermissions()),
@@ -47,6 +75,20 @@ export function createCalendar(): Calendar {
           toCalendarEvent(event, calendars.find(({ id }) => id === event.calendarId)?.ownerAccount),
         ),
       );
+    },
+    async getEvent(eventId) {
+      const event = await ExpoCalendarEvent.get(eventId);
+      return {
+        ...(await toCalendarEvent(event, undefined)),
+        isRecurring: Boolean(event.recurrenceRule) || event.isDetached === true,
+        hasGuests: (await event.getAttendees()).some(({ isCurrentUser }) => !isCurrentUser),
+      };
+    },
+    async createEvent(details) {
+      await (await getDefaultCalendar()).createEvent(toEventProperties(details));
+    },
+    async updateEvent(eventId, details) {
+      await (await ExpoCalendarEvent.get(eventId)).update(toEventProperties(details));
     },
   };
 }
