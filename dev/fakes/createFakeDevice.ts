@@ -5,14 +5,23 @@ import { createFakeClock, type FakeClock } from './createFakeClock';
 import { createFakeFileStorage, type FakeFileStorage } from './createFakeFileStorage';
 import { createFakeKeychain, type FakeKeychain } from './createFakeKeychain';
 import { createFakeSystemUi, type FakeSystemUi } from './createFakeSystemUi';
-import { createFakeIntegrationPlatform, type FakeIntegrationPlatform } from './createFakeIntegrationPlatform';
+import {
+  createFakeIntegrationPlatform,
+  type FakeIntegrationPlatform,
+} from './createFakeIntegrationPlatform';
 import { createFakeHomePlatform, type FakeHomePlatform } from './createFakeHomePlatform';
 import { createFakeTaskPlatform, type FakeTaskPlatform } from './createFakeTaskPlatform';
 import { createFakeFilePlatform, type FakeFilePlatform } from './createFakeFilePlatform';
 import { createFakeSystemPlatform, type FakeSystemPlatform } from './createFakeSystemPlatform';
 
 export interface FakeDevice
-  extends FakeSystemPlatform, FakeFilePlatform, FakeTaskPlatform, FakeHomePlatform, FakeIntegrationPlatform, DevicePlatform {
+  extends
+    FakeSystemPlatform,
+    FakeFilePlatform,
+    FakeTaskPlatform,
+    FakeHomePlatform,
+    FakeIntegrationPlatform,
+    DevicePlatform {
   readonly clock: FakeClock;
   readonly keychain: FakeKeychain;
   readonly biometrics: FakeBiometrics;

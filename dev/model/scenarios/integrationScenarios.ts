@@ -109,10 +109,14 @@ function replyWithWeather([forecastText]: string[], { userText }: ScriptedTurn):
 function replyWithReminder(results: string[], turn: ScriptedTurn): ReplyPart {
   if (results.length > 0) return buildText('Done. It’s in your reminders.');
   const request = /remind me to (.*)/i.exec(turn.userText)?.[1] ?? '';
-  const [action = request, timeText = ''] = request.replace(/ ?\btomorrow\b|[.!]$/gi, '').split(/ at (?=\d)/);
+  const [action = request, timeText = ''] = request
+    .replace(/ ?\btomorrow\b|[.!]$/gi, '')
+    .split(/ at (?=\d)/);
   const isTomorrow = /\btomorrow\b/i.test(request);
   const day = readNow(turn).plus({ days: isTomorrow ? 1 : 0 });
-  const time = ['h a', 'ha', 'h:mm a', 'H:mm'].map((format) => DateTime.fromFormat(timeText, format)).find(({ isValid }) => isValid);
+  const time = ['h a', 'ha', 'h:mm a', 'H:mm']
+    .map((format) => DateTime.fromFormat(timeText, format))
+    .find(({ isValid }) => isValid);
   const dayText = isTomorrow ? day.toISODate() : undefined;
   return buildToolCall('use_reminders', {
     action: 'create',
@@ -135,7 +139,10 @@ function replyWithBookingEvent(results: string[], turn: ScriptedTurn): ReplyPart
   const [, place, table = ''] =
     [...readTranscript(turn).matchAll(/You’re booked at ([^:]+): \*\*(.+?)\*\*/g)].at(-1) ?? [];
   const [, dateText, timeText] = /^\w+ (\d+ \w+) · (\d+:\d\d [AP]M)/.exec(table) ?? [];
-  const start = DateTime.fromFormat(`${dateText} ${readNow(turn).year} ${timeText}`, 'd LLLL yyyy h:mm a');
+  const start = DateTime.fromFormat(
+    `${dateText} ${readNow(turn).year} ${timeText}`,
+    'd LLLL yyyy h:mm a',
+  );
   if (!start.isValid) return buildText('Book a table first, and I’ll add it to your calendar.');
   return buildToolCall('use_calendar', {
     action: 'create',
