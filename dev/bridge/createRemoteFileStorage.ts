@@ -10,6 +10,8 @@ export function createRemoteFileStorage(
     readBytes: fileStorage.readBytes,
     getSizeBytes: fileStorage.getSizeBytes,
     listFiles: fileStorage.listFiles,
+    listDirectories: fileStorage.listDirectories,
+    clearCache: fileStorage.clearCache,
     moveFile: fileStorage.moveFile,
     deletePath: fileStorage.deletePath,
     getUri: (path) => `${location.origin}/preview/file?${new URLSearchParams({ deviceId, path })}`,

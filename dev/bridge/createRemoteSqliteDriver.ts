@@ -15,6 +15,7 @@ export function createRemoteSqliteDriver({ server }: Bridge): SqliteDriver {
         closeConnection: () => server.sqlite.closeConnection(connectionId),
       };
     },
+    moveDatabaseFile: server.sqlite.moveDatabaseFile,
     deleteDatabaseFile: server.sqlite.deleteDatabaseFile,
   };
 }

@@ -41,8 +41,8 @@ async function rejectRequest(): Promise<Response> {
   throw new TypeError('Network request failed');
 }
 
-async function hashText(text: string): Promise<string> {
-  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+async function hashBytes(bytes: Uint8Array): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', new Uint8Array(bytes));
   return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
@@ -71,7 +71,11 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
       isOnline$: isOnline$.pipe(distinctUntilChanged()),
     },
     appLifecycle: { isActive$: isActive$.pipe(distinctUntilChanged()) },
-    cryptography: { createUuid: () => crypto.randomUUID(), hashText },
+    cryptography: {
+      createUuid: () => crypto.randomUUID(),
+      hashText: (text) => hashBytes(new TextEncoder().encode(text)),
+      hashBytes,
+    },
     fetch: (input, init) => (isOnline$.value ? fetchOnline(input, init) : rejectRequest()),
     advanceTime: clock.advanceTime,
     setOnline: (isOnline) => isOnline$.next(isOnline),

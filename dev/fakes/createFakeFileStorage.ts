@@ -26,6 +26,13 @@ export function createFakeFileStorage(): FakeFileStorage {
       listDescendants(directoryPath).filter(
         (path) => !path.includes('/', directoryPath.length + 1),
       ),
+    async listDirectories(directoryPath) {
+      const parentPaths = listDescendants(directoryPath).map((path) =>
+        path.slice(0, path.indexOf('/', directoryPath.length + 1) + 1),
+      );
+      return [...new Set(parentPaths)].filter(Boolean).map((path) => path.slice(0, -1));
+    },
+    clearCache: async () => undefined,
     async moveFile(sourcePath, destinationPath) {
       const bytes = getBytes(sourcePath);
       files.delete(sourcePath);

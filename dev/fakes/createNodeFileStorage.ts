@@ -18,6 +18,15 @@ export function createNodeFileStorage(containerDirectory: string): FileStorage {
     return resolvePath(path);
   }
 
+  async function listPaths(directoryPath: string, isDirectory: boolean): Promise<string[]> {
+    const entries = await readdir(resolvePath(directoryPath), { withFileTypes: true }).catch(
+      () => [],
+    );
+    return entries
+      .filter((entry) => entry.isDirectory() === isDirectory)
+      .map(({ name }) => `${directoryPath}/${name}`);
+  }
+
   return {
     async writeBytes(path, bytes) {
       const temporaryPath = await createParentDirectory(`temporary/${randomUUID()}`);
@@ -30,14 +39,9 @@ export function createNodeFileStorage(containerDirectory: string): FileStorage {
         ({ size }) => size,
         () => null,
       ),
-    async listFiles(directoryPath) {
-      const entries = await readdir(resolvePath(directoryPath), { withFileTypes: true }).catch(
-        () => [],
-      );
-      return entries
-        .filter((entry) => entry.isFile())
-        .map(({ name }) => `${directoryPath}/${name}`);
-    },
+    listFiles: (directoryPath) => listPaths(directoryPath, false),
+    listDirectories: (directoryPath) => listPaths(directoryPath, true),
+    clearCache: () => rm(resolvePath('temporary'), { recursive: true, force: true }),
     moveFile: async (sourcePath, destinationPath) =>
       rename(resolvePath(sourcePath), await createParentDirectory(destinationPath)),
     deletePath: async (path) => rm(resolvePath(path), { recursive: true, force: true }),

@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import sqlite from 'node-sqlite3-wasm';
 import type {
@@ -34,6 +34,10 @@ function createFileDriver(directory: string): SqliteDriver {
         rmSync(join(directory, fileName + suffix), { force: true });
       }
     },
+    async moveDatabaseFile(sourceName, destinationName) {
+      const sourcePath = join(directory, sourceName);
+      if (existsSync(sourcePath)) renameSync(sourcePath, join(directory, destinationName));
+    },
   };
 }
 
@@ -49,6 +53,11 @@ function createMemoryDriver(): SqliteDriver {
     async deleteDatabaseFile(fileName) {
       databases.get(fileName)?.close();
       databases.delete(fileName);
+    },
+    async moveDatabaseFile(sourceName, destinationName) {
+      const database = databases.get(sourceName);
+      if (database) databases.set(destinationName, database);
+      databases.delete(sourceName);
     },
   };
 }

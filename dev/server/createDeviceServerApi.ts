@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Browser, SessionOptions } from '../../src/core/browser/Browser';
-import type { SqliteConnection } from '../../src/core/database/SqliteDriver';
+import type { SqliteConnection, SqliteDriver } from '../../src/core/database/SqliteDriver';
 import type { BridgeEvent } from '../bridge/bridgeMessages';
 import type { ChromiumSession } from '../browser/openChromiumSession';
 import type { VirtualDevice } from './startVirtualDevice';
 import { printPdfWithChromium } from '../documents/printPdfWithChromium';
 
-interface SqliteApi {
+interface SqliteApi extends Omit<SqliteDriver, 'openConnection'> {
   readonly connections: Record<string, SqliteConnection>;
   /** Returns a key of `connections`. */
   openConnection(fileName: string): Promise<string>;
   closeConnection(connectionId: string): Promise<void>;
-  deleteDatabaseFile(fileName: string): Promise<void>;
 }
 
 interface BrowserApi extends Pick<Browser, 'listProfiles' | 'deleteProfile' | 'deleteSiteData'> {
@@ -48,6 +47,7 @@ function createSqliteApi({ sqlite }: VirtualDevice): SqliteApi {
       delete connections[connectionId];
       await connection?.closeConnection();
     },
+    moveDatabaseFile: sqlite.moveDatabaseFile,
     deleteDatabaseFile: sqlite.deleteDatabaseFile,
   };
 }

@@ -1,7 +1,7 @@
 import { createFileStorage } from './createFileStorage';
 
 const fileStorage = createFileStorage({
-  cryptography: { createUuid: () => 'temporary', hashText: async (text) => text },
+  cryptography: { createUuid: () => 'temporary' },
 });
 
 test.each(['../secret', 'files/../../secret', '/absolute', ''])(

@@ -17,7 +17,27 @@ async function replaceFile(source: File, destination: File): Promise<void> {
   await source.move(destination, { overwrite: true });
 }
 
-export function createFileStorage({ cryptography }: { cryptography: Cryptography }): FileStorage {
+function listPaths(directoryPath: string, entryClass: typeof File | typeof Directory): string[] {
+  const directory = getDirectory(directoryPath);
+  return (directory.exists ? directory.list() : [])
+    .filter((entry) => entry instanceof entryClass)
+    .map(({ name }) => `${directoryPath}/${name}`);
+}
+
+/** iOS keeps entries here that the app may not delete, such as its launch snapshots. */
+function deleteCacheEntry(entry: File | Directory): void {
+  try {
+    entry.delete();
+  } catch (error) {
+    console.warn(`Cannot delete the cache entry ${entry.name}`, error);
+  }
+}
+
+export function createFileStorage({
+  cryptography,
+}: {
+  cryptography: Pick<Cryptography, 'createUuid'>;
+}): FileStorage {
   return {
     async writeBytes(path, bytes) {
       const destination = getFile(path);
@@ -38,12 +58,10 @@ export function createFileStorage({ cryptography }: { cryptography: Cryptography
       const file = getFile(path);
       return file.exists ? file.size : null;
     },
-    async listFiles(directoryPath) {
-      const directory = getDirectory(directoryPath);
-      const entries = directory.exists ? directory.list() : [];
-      return entries
-        .filter((entry) => entry instanceof File)
-        .map((file) => `${directoryPath}/${file.name}`);
+    listFiles: async (directoryPath) => listPaths(directoryPath, File),
+    listDirectories: async (directoryPath) => listPaths(directoryPath, Directory),
+    async clearCache() {
+      for (const entry of Paths.cache.list()) deleteCacheEntry(entry);
     },
     moveFile: async (sourcePath, destinationPath) =>
       replaceFile(getFile(sourcePath), getFile(destinationPath)),

@@ -2,6 +2,10 @@ import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
 import type { SqliteDriver, SqlParameter } from '../core/database/SqliteDriver';
 
+function getDatabaseFile(fileName: string): File {
+  return new File(new Directory(`file://${defaultDatabaseDirectory}`), fileName);
+}
+
 export function createSqliteDriver(): SqliteDriver {
   return {
     async openConnection(fileName) {
@@ -18,11 +22,14 @@ export function createSqliteDriver(): SqliteDriver {
     },
     // `deleteDatabaseAsync` leaves the journal of a database that was not closed cleanly.
     async deleteDatabaseFile(fileName) {
-      const directory = new Directory(`file://${defaultDatabaseDirectory}`);
       for (const suffix of ['-wal', '-shm', '-journal', '']) {
-        const file = new File(directory, fileName + suffix);
+        const file = getDatabaseFile(fileName + suffix);
         if (file.exists) file.delete();
       }
+    },
+    async moveDatabaseFile(sourceName, destinationName) {
+      const source = getDatabaseFile(sourceName);
+      if (source.exists) await source.move(getDatabaseFile(destinationName), { overwrite: true });
     },
   };
 }

@@ -2,19 +2,24 @@ import { Component, type ReactNode } from 'react';
 
 interface ErrorBoundaryProps {
   /** `retryRender` mounts the children again. */
-  renderFallback: (retryRender: () => void) => ReactNode;
+  renderFallback: (retryRender: () => void, error: unknown) => ReactNode;
   children: ReactNode;
 }
 
-export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
-  override state = { hasError: false };
+interface ErrorBoundaryState {
+  hasError: boolean;
+  error?: unknown;
+}
 
-  static getDerivedStateFromError(): { hasError: boolean } {
-    return { hasError: true };
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { hasError: true, error };
   }
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return this.props.renderFallback(() => this.setState({ hasError: false }));
+    return this.props.renderFallback(() => this.setState({ hasError: false }), this.state.error);
   }
 }

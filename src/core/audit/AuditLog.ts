@@ -20,6 +20,7 @@ export const auditEventSchema = z.object({
 });
 
 export type AuditEvent = z.infer<typeof auditEventSchema>;
+export type RecipientKind = AuditEvent['recipientKind'];
 export type AuditEventInput = Omit<AuditEvent, 'id' | 'createdAt'>;
 export type AuditUsage = Pick<AuditEvent, 'tokenCount' | 'costMicros'>;
 
@@ -28,5 +29,5 @@ export interface AuditLog {
   /** Adds usage, which is known only after the response, to the event of its request. */
   recordUsage(eventId: string, usage: AuditUsage): Promise<void>;
   /** Emits the latest `limit` events, newest first. */
-  observeEvents(limit: number): Observable<AuditEvent[]>;
+  observeEvents(limit: number, recipientKind?: RecipientKind): Observable<AuditEvent[]>;
 }

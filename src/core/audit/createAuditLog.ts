@@ -22,9 +22,13 @@ export function createAuditLog({ database, clock, cryptography }: Dependencies):
       const event = await events.findOne(eventId).exec();
       await event?.incrementalPatch(usage);
     },
-    observeEvents: (limit) =>
+    observeEvents: (limit, recipientKind) =>
       events
-        .find({ sort: [{ createdAt: 'desc' }], limit })
+        .find({
+          selector: recipientKind ? { recipientKind } : {},
+          sort: [{ createdAt: 'desc' }],
+          limit,
+        })
         .$.pipe(map((documents) => documents.map(toRecord))),
   };
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../database/Database';
 import type { FileStorage } from '../device/DevicePlatform';
+import { EXPORT_DIRECTORY } from '../device/storageDirectories';
 import type { Message } from './Message';
 
 interface Dependencies {
@@ -7,7 +8,10 @@ interface Dependencies {
   fileStorage: FileStorage;
 }
 
-async function deleteRun({ database, fileStorage }: Dependencies, runId: string): Promise<void> {
+export async function deleteRun(
+  { database, fileStorage }: Dependencies,
+  runId: string,
+): Promise<void> {
   await fileStorage.deletePath(`screenshots/${runId}`);
   await database.run_steps.find({ selector: { runId } }).remove();
   await (await database.runs.findOne(runId).exec())?.incrementalRemove();
@@ -46,6 +50,8 @@ export async function deleteChatRecords(
   for (const run of await database.runs.find({ selector: { chatId } }).exec()) {
     await deleteRun({ database, fileStorage }, run.id);
   }
+  await database.files.find({ selector: { chatId } }).incrementalPatch({ chatId: null });
+  await fileStorage.deletePath(EXPORT_DIRECTORY);
   await messageQuery.remove();
   await chat.incrementalRemove();
 }

@@ -12,4 +12,6 @@ export interface SqliteDriver {
   openConnection(fileName: string): Promise<SqliteConnection>;
   /** Deletes the database file with its journal. The connection must be closed first. */
   deleteDatabaseFile(fileName: string): Promise<void>;
+  /** Renames a database that was closed cleanly. A missing source is not an error. */
+  moveDatabaseFile(sourceName: string, destinationName: string): Promise<void>;
 }

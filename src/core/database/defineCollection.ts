@@ -1,4 +1,4 @@
-import type { MigrationStrategies, RxJsonSchema } from 'rxdb';
+import type { RxJsonSchema } from 'rxdb';
 import { z } from 'zod';
 
 /** Converts a record of the previous version. Returning null deletes the record. */
@@ -15,7 +15,9 @@ interface CollectionOptions<Entity> {
 
 export interface CollectionDefinition<Entity> {
   schema: RxJsonSchema<Entity>;
-  migrationStrategies: MigrationStrategies;
+  migrationStrategies: Record<number, Migration>;
+  /** Validates records that come from outside the database. */
+  entitySchema: z.ZodType<Entity>;
 }
 
 type FieldSchema = z.core.JSONSchema.JSONSchema;
@@ -58,5 +60,9 @@ export function defineCollection<Entity extends { id: string }>({
   );
   const required = [...indexedFields];
   const rxSchema = { version, primaryKey: 'id', type: 'object', properties, required, indexes };
-  return { schema: rxSchema as RxJsonSchema<Entity>, migrationStrategies: migrations };
+  return {
+    schema: rxSchema as RxJsonSchema<Entity>,
+    migrationStrategies: migrations,
+    entitySchema: schema,
+  };
 }

@@ -5,15 +5,29 @@ import type { Database } from './Database';
 import { openCollections } from './openCollections';
 import { getTableName } from './querySql';
 import type { SqliteDriver } from './SqliteDriver';
+import { compileField } from './storage/compileQuery';
+import type { SqliteStorage } from './storage/createSqliteStorage';
 
 export const DATABASE_FILE_NAME = 'agent.db';
 
+/** Every launch queries this field. It is optional, and RxDB indexes only required fields. */
+function createPendingDeletionIndex(database: Database): Promise<void> {
+  const table = getTableName(database.chats);
+  return (database.storage as SqliteStorage).executeScript(
+    `CREATE INDEX IF NOT EXISTS "${table}_isPendingDeletion"
+      ON "${table}" (${compileField('isPendingDeletion', 'id')}, id)`,
+  );
+}
+
 /** Opens the app's database and completes pending migrations. `close()` releases the file. */
-export async function openDatabase(dependencies: {
-  sqlite: SqliteDriver;
-  cryptography: Cryptography;
-}): Promise<Database> {
-  const connection = await dependencies.sqlite.openConnection(DATABASE_FILE_NAME);
+export async function openDatabase(
+  dependencies: {
+    sqlite: SqliteDriver;
+    cryptography: Cryptography;
+  },
+  fileName = DATABASE_FILE_NAME,
+): Promise<Database> {
+  const connection = await dependencies.sqlite.openConnection(fileName);
   const database = await openCollections(
     collectionDefinitions,
     connection,
@@ -21,6 +35,7 @@ export async function openDatabase(dependencies: {
   );
   try {
     await createFullTextIndex(database, getTableName(database.messages));
+    await createPendingDeletionIndex(database);
   } catch (error) {
     await database.close();
     throw error;

@@ -1,10 +1,13 @@
 import type { Observable } from 'rxjs';
 import type { Clock } from './Clock';
 
+/** Each method rejects with `KeychainError` while the keychain is locked. */
 export interface Keychain {
   getSecret(alias: string): Promise<string | null>;
   setSecret(alias: string, secret: string): Promise<void>;
   deleteSecret(alias: string): Promise<void>;
+  /** Includes the secrets that an earlier install of the app left behind. */
+  deleteAllSecrets(): Promise<void>;
 }
 
 /** `none` means that the phone has no passcode and cannot approve. */
@@ -37,9 +40,13 @@ export interface FileStorage {
   getSizeBytes(path: string): Promise<number | null>;
   /** Returns the paths of the directory's files; empty when the directory does not exist. */
   listFiles(directoryPath: string): Promise<string[]>;
+  /** Returns the paths of the directory's subdirectories. */
+  listDirectories(directoryPath: string): Promise<string[]>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its content. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
+  /** Deletes the temporary copies that pickers, viewers and interrupted writes left behind. */
+  clearCache(): Promise<void>;
   /** Returns a URI that an image view or another app can load. */
   getUri(path: string): string;
 }
@@ -48,6 +55,7 @@ export interface Cryptography {
   createUuid(): string;
   /** Returns the SHA-256 digest of `text` in hexadecimal. */
   hashText(text: string): Promise<string>;
+  hashBytes(bytes: Uint8Array): Promise<string>;
 }
 
 export interface DeviceLocale {

@@ -28,7 +28,7 @@ export interface JpegOptions {
 
 /** Each method resolves to an empty list when the user cancels. */
 export interface FilePicker {
-  pickFiles(): Promise<ExternalFile[]>;
+  pickFiles(options?: { isSingleSelection: boolean }): Promise<ExternalFile[]>;
   pickPhotos(): Promise<ExternalFile[]>;
   /** Rejects with the `camera_denied` `FileError` without the camera permission. */
   takePhoto(): Promise<ExternalFile[]>;

@@ -85,14 +85,19 @@ async function renameFile(
   );
   if (name === file.name) return file;
 
+  // A copy, because a kill after a move would leave the record without its bytes.
   const renamedFile = { ...file, name };
-  await fileStorage.moveFile(getFilePath(file), getFilePath(renamedFile));
+  await fileStorage.writeBytes(
+    getFilePath(renamedFile),
+    await fileStorage.readBytes(getFilePath(file)),
+  );
   try {
     await database.files.upsert(renamedFile);
   } catch (error) {
-    await fileStorage.moveFile(getFilePath(renamedFile), getFilePath(file));
+    await fileStorage.deletePath(getFilePath(renamedFile));
     throw error;
   }
+  await fileStorage.deletePath(getFilePath(file));
   return renamedFile;
 }
 

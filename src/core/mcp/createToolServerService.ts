@@ -3,6 +3,7 @@ import type { AuditLog } from '../audit/AuditLog';
 import type { Database } from '../database/Database';
 import { toRecord } from '../database/toRecord';
 import type { BiometricResult, DevicePlatform } from '../device/DevicePlatform';
+import { KeychainError } from '../device/KeychainError';
 import { createAuditedFetch } from '../network/createAuditedFetch';
 import type { Tool } from '../tools/Tool';
 import { createConnectionPool, type ConnectionPool } from './createConnectionPool';
@@ -90,6 +91,8 @@ async function refreshServer(context: Context, server: ToolServer): Promise<Tool
   try {
     definitions = await context.pool.listTools(server);
   } catch (error) {
+    // A locked keychain says nothing about the server, so its status stays as it was.
+    if (error instanceof KeychainError) throw error;
     const status = error instanceof McpConnectionError ? error.status : 'unreachable';
     context.retryTimesByServerId.set(
       server.id,
@@ -137,7 +140,7 @@ async function loadTools(context: Context): Promise<Tool[]> {
   const dueServers = (await query.exec())
     .map(toRecord)
     .filter(({ id }) => (context.retryTimesByServerId.get(id) ?? 0) <= now);
-  await Promise.all(dueServers.map((server) => refreshServer(context, server)));
+  await Promise.allSettled(dueServers.map((server) => refreshServer(context, server)));
   const usedNames = new Set<string>();
   return (await query.exec())
     .map(toRecord)

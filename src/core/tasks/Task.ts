@@ -55,6 +55,8 @@ export const taskInputSchema = taskFieldsSchema.refine(
 export const taskSchema = taskFieldsSchema.extend({
   id: z.string().max(100),
   isEnabled: z.boolean(),
+  /** True while a restore has paused the task. It resumes once its provider's key works. */
+  isAwaitingKey: z.boolean().optional(),
   nextRunAt: z.number().int(),
   /** The zone in which `nextRunAt` was computed. */
   timeZone: z.string(),

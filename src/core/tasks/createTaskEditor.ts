@@ -93,6 +93,7 @@ export function createTaskEditor(
     async setTaskEnabled(taskId, isEnabled) {
       await store.patchTask(taskId, ({ schedule }) => ({
         isEnabled,
+        isAwaitingKey: false,
         ...getNextRun(clock, schedule),
       }));
       if (!isEnabled) await scheduler.queue.cancelCheck(taskId);

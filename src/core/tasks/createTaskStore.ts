@@ -1,4 +1,6 @@
 import { map, type Observable } from 'rxjs';
+import { deleteRun } from '../chats/deleteChatRecords';
+import type { FileStorage } from '../device/DevicePlatform';
 import type { Database } from '../database/Database';
 import { toRecord } from '../database/toRecord';
 import type { Task } from './Task';
@@ -17,7 +19,13 @@ export interface TaskStore {
   observeChecks(taskId: string, limit: number): Observable<TaskCheck[]>;
 }
 
-export function createTaskStore({ database }: { database: Database }): TaskStore {
+export function createTaskStore({
+  database,
+  platform,
+}: {
+  database: Database;
+  platform: { fileStorage: FileStorage };
+}): TaskStore {
   const tasksQuery = database.tasks.find({ sort: [{ createdAt: 'asc' }] });
   return {
     insertTask: async (task) => void (await database.tasks.insert(task)),
@@ -32,8 +40,7 @@ export function createTaskStore({ database }: { database: Database }): TaskStore
     },
     async deleteTask(taskId) {
       for (const run of await database.runs.find({ selector: { chatId: '', taskId } }).exec()) {
-        await database.run_steps.find({ selector: { runId: run.id } }).remove();
-        await run.incrementalRemove();
+        await deleteRun({ database, fileStorage: platform.fileStorage }, run.id);
       }
       await database.task_checks.find({ selector: { taskId } }).remove();
       await (await database.tasks.findOne(taskId).exec())?.incrementalRemove();

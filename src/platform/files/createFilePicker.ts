@@ -20,8 +20,8 @@ function toExternalFiles({ assets }: ImagePickerResult): ExternalFile[] {
 
 export function createFilePicker(): FilePicker {
   return {
-    async pickFiles() {
-      const { assets } = await getDocumentAsync({ multiple: true });
+    async pickFiles(options) {
+      const { assets } = await getDocumentAsync({ multiple: !options?.isSingleSelection });
       return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mediaType: mimeType }));
     },
     // The system's photo picker needs no permission.

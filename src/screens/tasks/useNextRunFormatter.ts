@@ -9,8 +9,8 @@ export function useNextRunFormatter(
 ): (task: Task) => string {
   const { formatDay, toDateTime } = useDateFormatter();
   const now = useNow();
-  return ({ isEnabled, nextRunAt }) => {
-    if (!isEnabled) return 'Paused';
+  return ({ isEnabled, isAwaitingKey, nextRunAt }) => {
+    if (!isEnabled) return isAwaitingKey ? 'Needs your key' : 'Paused';
     if (nextRunAt <= now) return 'Due now';
     if (format === 'day') return `Next: ${formatDay(nextRunAt, now)}`;
     return `${formatDay(nextRunAt, now)}, ${formatShortTime(toDateTime(nextRunAt))}`;
