@@ -1,29 +1,26 @@
 import type { InitialState } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { defer } from 'rxjs';
-import type { Services } from '../core/services/Services';
+import { ScreenErrorBoundary } from '../screens/navigation/ScreenErrorBoundary';
+import { confirmErasure } from '../screens/privacy/confirmErasure';
+import { OperationNotice } from '../screens/privacy/OperationNotice';
+import { StorageFailureScreen } from '../screens/privacy/StorageFailureScreen';
+import { StorageProgressScreen } from '../screens/privacy/StorageProgressScreen';
+import { DataControlsContext } from '../screens/privacy/useDataControls';
 import type { PlatformViews } from '../screens/services/PlatformViews';
-import { useObservable } from '../screens/services/useObservable';
 import { PlatformViewsContext } from '../screens/services/usePlatformViews';
 import { ServicesContext } from '../screens/services/useServices';
-import { EmptyState } from '../ui/EmptyState';
-import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { HapticsContext } from '../ui/HapticsContext';
-import { LargeHeader } from '../ui/LargeHeader';
-import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
 import { useTheme } from '../ui/theme';
 import { ToastProvider } from '../ui/Toast';
+import type { HostState, ServiceHost } from './createServiceHost';
 import { AppNavigator } from './navigation/AppNavigator';
 
 interface AppProps {
-  /** Called again on Try again. It must return the same services once it has succeeded. */
-  loadServices: () => Promise<Services>;
+  host: ServiceHost;
   views: PlatformViews;
   /** Opens these routes instead of onboarding or Home. */
   initialState?: InitialState;
@@ -36,51 +33,64 @@ export function App(props: AppProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          <ErrorBoundary renderFallback={(retryRender) => <FailureScreen onRetry={retryRender} />}>
+          <ScreenErrorBoundary>
             <AppContent {...props} />
-          </ErrorBoundary>
+          </ScreenErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-function AppContent({ loadServices, views, initialState }: AppProps): ReactElement {
-  const services = useObservable(() => defer(loadServices), [loadServices]);
+function AppContent({ host, views, initialState }: AppProps): ReactElement {
+  const state = useHostState(host);
+  const services = state.kind === 'ready' ? state.services : null;
   const playHaptic = useCallback(
     () => services?.device.systemUi.playHaptic('selection'),
     [services],
   );
-  if (!services) {
+  // A failure to load becomes the host's state.
+  const loadServices = useCallback(() => void host.loadServices().catch(console.error), [host]);
+  useEffect(loadServices, [loadServices]);
+
+  async function requestErasure(): Promise<void> {
+    if (await confirmErasure(host.systemUi)) await host.deleteAllData();
+  }
+
+  if (state.kind === 'busy') return <StorageProgressScreen operation={state.operation} />;
+  if (state.kind === 'failed') {
     return (
-      <Screen header={<LargeHeader title="Ai Task Agent" />}>
-        <Skeleton />
-      </Screen>
+      <StorageFailureScreen
+        {...state}
+        onRetry={loadServices}
+        onErase={() => void requestErasure()}
+      />
     );
   }
   return (
-    <ServicesContext value={services}>
-      <PlatformViewsContext value={views}>
-        <HapticsContext value={playHaptic}>
-          <ToastProvider>
-            <AppNavigator initialState={initialState} />
-          </ToastProvider>
-        </HapticsContext>
-      </PlatformViewsContext>
+    <ServicesContext value={state.services}>
+      <DataControlsContext value={host}>
+        <PlatformViewsContext value={views}>
+          <HapticsContext value={playHaptic}>
+            <ToastProvider>
+              <AppNavigator initialState={state.operation === 'open' ? initialState : undefined} />
+              <OperationNotice operation={state.operation} />
+            </ToastProvider>
+          </HapticsContext>
+        </PlatformViewsContext>
+      </DataControlsContext>
     </ServicesContext>
   );
 }
 
-function FailureScreen({ onRetry }: { onRetry: () => void }): ReactElement {
-  return (
-    <Screen>
-      <EmptyState
-        icon={CircleAlert}
-        tone="danger"
-        title="Something went wrong"
-        description="The app couldn’t load this screen. If it happens again, check that your phone has free storage."
-        action={{ label: 'Try again', onPress: onRetry }}
-      />
-    </Screen>
+/** Renders synchronously, so that the screens unmount before their services close. */
+function useHostState({ state$ }: ServiceHost): HostState {
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const subscription = state$.subscribe(onChange);
+      return () => subscription.unsubscribe();
+    },
+    [state$],
   );
+  return useSyncExternalStore(subscribe, () => state$.value);
 }

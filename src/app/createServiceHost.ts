@@ -3,7 +3,7 @@ import { stageBackup } from '../core/backup/stagedData';
 import { createSerialQueue } from '../core/database/createSerialQueue';
 import { withFullDiskListener } from '../core/database/withFullDiskListener';
 import { classifyStorageFault, type StorageFault } from '../core/device/classifyStorageFault';
-import type { ConfirmationDialog } from '../core/device/DevicePlatform';
+import type { ConfirmationDialog, SystemUi } from '../core/device/DevicePlatform';
 import type { DataControls, StorageOperation } from '../core/erasure/DataControls';
 import { prepareStorage } from '../core/erasure/prepareStorage';
 import { writeStoragePhase, type StoragePhase } from '../core/erasure/storagePhase';
@@ -20,6 +20,8 @@ export type HostState =
 
 /** Owns the services, which outlive the interface and are replaced by an erasure or a restore. */
 export interface ServiceHost extends DataControls {
+  /** For the dialogs that are shown while there are no services. */
+  readonly systemUi: SystemUi;
   readonly state$: BehaviorSubject<HostState>;
   /** Returns the current services, after any operation under way. Opens them when there are none. */
   loadServices(): Promise<Services>;
@@ -100,6 +102,7 @@ export function createServiceHost(
     writeStoragePhase(platform.fileStorage, phase);
 
   return {
+    systemUi: platform.systemUi,
     state$,
     loadServices: () => enqueue(() => ensureServices('open')),
     closeServices: () => enqueue(() => releaseServices('open')),

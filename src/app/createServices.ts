@@ -20,14 +20,30 @@ import { createDocumentTools } from '../core/documents/createDocumentTools';
 import { createFileServices } from '../core/files/createFileServices';
 import { createDownloadCollector } from '../core/files/createDownloadCollector';
 import { createSystemServices } from '../core/system/createSystemServices';
+import { createDataServices } from '../core/backup/createDataServices';
+import type { Database } from '../core/database/Database';
 
 /** The composition root. It imports no React Native module, so that Node can run it. */
 export async function createServices(
   platform: Platform,
   { modelBackend }: { modelBackend?: ModelBackend } = {},
 ): Promise<Services> {
-  const { clock, cryptography, fileStorage, biometrics } = platform;
   const database = await openDatabase(platform);
+  try {
+    return await composeServices(platform, database, modelBackend);
+  } catch (error) {
+    // Left open, it would count against RxDB's collection limit on the next attempt.
+    await database.close();
+    throw error;
+  }
+}
+
+async function composeServices(
+  platform: Platform,
+  database: Database,
+  modelBackend?: ModelBackend,
+): Promise<Services> {
+  const { clock, cryptography, fileStorage, biometrics } = platform;
   const settings = createSettingsService({ database });
   const auditLog = createAuditLog({ database, clock, cryptography });
   const base = { platform, database, settings, auditLog };
@@ -76,8 +92,10 @@ export async function createServices(
     notifications,
     home: homeServices.home,
   });
+  const { backups, stopDataServices } = createDataServices({ ...base, chats, models, tasks });
 
   return {
+    backups,
     ...systemServices,
     ...homeServices,
     tasks,
@@ -95,9 +113,11 @@ export async function createServices(
     chats,
     runs,
     async closeServices() {
+      await stopDataServices();
       await systemServices.stopSystemServices();
       await tasks.stopScheduler();
-      await runs.stopAllRuns();
+      // On a full disk a run cannot store its end. The next launch ends it.
+      await runs.stopAllRuns().catch(console.error);
       await toolServers.closeConnections();
       await database.close();
     },

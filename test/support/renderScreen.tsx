@@ -2,6 +2,8 @@ import { afterEach } from '@jest/globals';
 import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../src/app/App';
+import { createServiceHost } from '../../src/app/createServiceHost';
+import { writeStoragePhase } from '../../src/core/erasure/storagePhase';
 import type { StackParams } from '../../src/screens/navigation/routes';
 import { createTestServices, type TestServices } from './createTestServices';
 
@@ -22,6 +24,8 @@ export async function createScreenServices(
 ): Promise<TestServices> {
   const services = await createTestServices(...parameters);
   openServices.push(services);
+  // Otherwise the host takes this for a fresh install and purges the test's keys.
+  await writeStoragePhase(services.platform.fileStorage, 'ready');
   return services;
 }
 
@@ -29,7 +33,7 @@ export async function createScreenServices(
 export async function renderScreen(services: TestServices, route?: Route): Promise<void> {
   render(
     <App
-      loadServices={async () => services}
+      host={createServiceHost(services.platform, async () => services)}
       views={{ BrowserView: () => <View />, TimePicker: () => <View /> }}
       initialState={
         route && { routes: route.name === 'Tabs' ? [route] : [{ name: 'Tabs' }, route] }

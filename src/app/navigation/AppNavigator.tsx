@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import type { StackParamList } from '../../screens/navigation/routes';
+import { ScreenErrorBoundary } from '../../screens/navigation/ScreenErrorBoundary';
 import { isOnboardingCompleteSetting } from '../../screens/onboarding/useCompleteOnboarding';
 import { useProviders } from '../../screens/providers/useProviders';
 import { RunPromptPresenter } from '../../screens/runs/RunPromptPresenter';
@@ -42,6 +43,11 @@ export function AppNavigator({
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator
         initialRouteName={isOnboardingComplete || providers.length > 0 ? 'Tabs' : 'Onboarding'}
+        screenLayout={({ children, navigation }) => (
+          <ScreenErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {children}
+          </ScreenErrorBoundary>
+        )}
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -5,6 +5,7 @@ import { ChatListScreen } from '../../screens/chats/ChatListScreen';
 import { FilesScreen } from '../../screens/files/FilesScreen';
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import type { TabParams } from '../../screens/navigation/routes';
+import { ScreenErrorBoundary } from '../../screens/navigation/ScreenErrorBoundary';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { TasksScreen } from '../../screens/tasks/TasksScreen';
 import { TabBar } from './TabBar';
@@ -14,7 +15,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 /** The tab bar covers the bottom inset, so a tab's content must not add it again. */
 function TabContent({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
-  return <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>;
+  return (
+    <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </SafeAreaInsetsContext>
+  );
 }
 
 export function TabNavigator(): ReactElement {

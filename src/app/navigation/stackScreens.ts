@@ -11,6 +11,7 @@ import { toolServerScreens } from '../../screens/mcp/toolServerScreens';
 import { spendingScreens } from '../../screens/spending/spendingScreens';
 import { fileScreens } from '../../screens/files/fileScreens';
 import { siteScreens } from '../../screens/sites/siteScreens';
+import { privacyScreens } from '../../screens/privacy/privacyScreens';
 
 /** One entry per area. */
 export const stackScreens: readonly ScreenDefinition[] = [
@@ -18,6 +19,7 @@ export const stackScreens: readonly ScreenDefinition[] = [
   ...fileScreens,
   ...modelScreens,
   ...onboardingScreens,
+  ...privacyScreens,
   ...profileScreens,
   ...providerScreens,
   ...runScreens,

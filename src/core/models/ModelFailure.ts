@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const modelFailureSchema = z.object({
   kind: z.enum([
     'key_rejected',
+    'key_missing',
+    'keychain_locked',
     'no_credit',
     'daily_quota',
     'not_permitted',

@@ -15,6 +15,16 @@ const DESCRIPTIONS: Record<
     description: `${providerLabel} didn’t accept your key. Check it, or create a new one.`,
     fix: 'edit_key',
   }),
+  key_missing: ({ providerLabel }) => ({
+    title: 'Key needed',
+    description: `Enter your ${providerLabel} key again. Keys are never part of a backup.`,
+    fix: 'edit_key',
+  }),
+  keychain_locked: () => ({
+    title: 'Your keys are locked',
+    description: 'Unlock your phone, then try again. Your key is still stored.',
+    fix: 'retry',
+  }),
   no_credit: ({ providerLabel }) => ({
     title: 'No credit left',
     description: `Add credit to your ${providerLabel} account, then try again.`,

@@ -82,8 +82,8 @@ async function testProvider(
       : connectionResult;
 
   if (result.kind === 'failed') {
-    // A missing connection says nothing about the key, so the status stays as it was.
-    if (result.failure.kind !== 'no_connection') {
+    // These say nothing about the key, so the status stays as it was.
+    if (!['no_connection', 'keychain_locked'].includes(result.failure.kind)) {
       await providerStore.patchProvider(providerId, {
         status: 'failed',
         lastFailure: result.failure,

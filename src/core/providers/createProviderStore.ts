@@ -45,9 +45,14 @@ async function resolveConnection(
   if (!isProviderLocal({ baseUrl }) && !(await connectivity.isOnline())) {
     return { kind: 'failed', failure: { ...identity, kind: 'no_connection' } };
   }
-  const apiKey = (await keychain.getSecret(keyRef)) ?? '';
+  let apiKey: string;
+  try {
+    apiKey = (await keychain.getSecret(keyRef)) ?? '';
+  } catch {
+    return { kind: 'failed', failure: { ...identity, kind: 'keychain_locked' } };
+  }
   if (apiKey === '' && isKeyRequired(kind))
-    return { kind: 'failed', failure: { ...identity, kind: 'key_rejected' } };
+    return { kind: 'failed', failure: { ...identity, kind: 'key_missing' } };
   return { kind: 'ok', connection: { ...identity, kind, baseUrl, apiKey } };
 }
 

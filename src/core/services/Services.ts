@@ -1,4 +1,5 @@
 import type { AuditLog } from '../audit/AuditLog';
+import type { BackupService } from '../backup/createBackupService';
 import type { ChatService } from '../chats/ChatService';
 import type { DevicePlatform } from '../device/DevicePlatform';
 import type { ModelService } from '../models/ModelService';
@@ -22,6 +23,7 @@ export interface Services extends SystemServices, FileServices, TaskServices, Ho
   readonly models: ModelService;
   readonly spending: SpendingService;
   readonly toolServers: ToolServerService;
+  readonly backups: BackupService;
   readonly chats: ChatService;
   readonly runs: RunService;
   readonly sites: SiteService;

@@ -50,12 +50,20 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         </View>
         <Features />
       </View>
-      <Button
-        label="Where do I get a key?"
-        variant="plain"
-        size="small"
-        onPress={() => openUrl(providerDefinitions.gemini.keyUrl)}
-      />
+      <View style={styles.links}>
+        <Button
+          label="Where do I get a key?"
+          variant="plain"
+          size="small"
+          onPress={() => openUrl(providerDefinitions.gemini.keyUrl)}
+        />
+        <Button
+          label="Restore a backup"
+          variant="plain"
+          size="small"
+          onPress={() => navigation.navigate('Backup', { isOnboarding: true })}
+        />
+      </View>
     </Screen>
   );
 }
@@ -104,6 +112,7 @@ function Feature({ icon, title, description }: FeatureProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   content: { paddingBottom: 0 },
   introduction: { flexGrow: 1, gap: SPACING.lg + 4, padding: SPACING.sm, paddingTop: 40 },
   logo: {

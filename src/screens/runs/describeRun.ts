@@ -2,6 +2,7 @@ import { match } from 'ts-pattern';
 import type { ManualControlRequest } from '../../core/approvals/Authorization';
 import type { EndReason, Run, RunState } from '../../core/runs/Run';
 import type { Tone } from '../../ui/theme';
+import { describeStorageFault } from '../services/describeStorageFault';
 
 export interface Explanation {
   title: string;
@@ -70,7 +71,10 @@ export function describeRunEnd(run: Run, endReason: EndReason): Explanation | nu
       'This check needs you',
       'Scheduled checks only read pages, so it stopped here.',
     ])
-    .with({ kind: 'internal_error' }, ({ errorMessage }) => ['Something went wrong', errorMessage])
+    .with({ kind: 'internal_error' }, ({ errorMessage }) => [
+      'Something went wrong',
+      describeStorageFault(errorMessage) ?? errorMessage,
+    ])
     .exhaustive();
   return explanation && { title: explanation[0], description: explanation[1] };
 }

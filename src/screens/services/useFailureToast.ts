@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useToast } from '../../ui/Toast';
+import { describeStorageFault } from './describeStorageFault';
 
 /** Returns a function that shows `message` as a toast when `operation` rejects. */
 export function useFailureToast(): (operation: Promise<unknown>, message: string) => void {
@@ -8,7 +9,7 @@ export function useFailureToast(): (operation: Promise<unknown>, message: string
     (operation, message) => {
       operation.catch((error: unknown) => {
         console.error(error);
-        showToast({ message });
+        showToast({ message: describeStorageFault(error) ?? message });
       });
     },
     [showToast],

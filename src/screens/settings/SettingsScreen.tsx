@@ -3,6 +3,7 @@ import { LargeHeader } from '../../ui/LargeHeader';
 import { ListGroup } from '../../ui/ListGroup';
 import { Screen } from '../../ui/Screen';
 import { DefaultModelRow } from '../models/DefaultModelRow';
+import { PrivacyGroups } from '../privacy/PrivacyGroups';
 import { UserProfileRow } from '../profile/UserProfileRow';
 import { ProvidersRow } from '../providers/ProvidersRow';
 import { ToolServersRow } from '../mcp/ToolServersRow';
@@ -17,12 +18,13 @@ export function SettingsScreen(): ReactElement {
         <UserProfileRow />
         <SiteSessionsRow />
       </ListGroup>
-      <ListGroup footer="No account, no analytics, no ads. Your chats are stored on this phone.">
+      <ListGroup>
         <ProvidersRow />
         <DefaultModelRow />
         <SpendingRow />
         <ToolServersRow />
       </ListGroup>
+      <PrivacyGroups />
     </Screen>
   );
 }
