@@ -19,7 +19,6 @@ const GROUPS: { title: string; names: IntegrationName[]; footer?: string }[] = [
     footer: 'Turning one off also withdraws what you allowed your AI providers to see.',
   },
 ];
-const SKELETON_ROW_HEIGHT = 64;
 
 export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>): ReactElement {
   const grants = useGrants();
@@ -39,7 +38,7 @@ export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>):
               ))}
           </ListGroup>
         ) : (
-          <Skeleton key={title} height={names.length * SKELETON_ROW_HEIGHT} />
+          <Skeleton key={title} rowCount={names.length} />
         ),
       )}
     </Screen>
