@@ -20,10 +20,15 @@ import { PreviewTimePicker } from './PreviewTimePicker';
 import { withDemoToolServer } from '../mcp/withDemoToolServer';
 import { createPreviewFilePlatform } from './createPreviewFilePlatform';
 import type { FakeSystemPlatform } from '../fakes/createFakeSystemPlatform';
+import type { FakeIntegrationPlatform } from '../fakes/createFakeIntegrationPlatform';
+import { createPreviewIntegrationPlatform } from './createPreviewIntegrationPlatform';
 
 /** The previewed phone: what the app receives, and the controls that the panel and tests use. */
 export interface Preview {
-  readonly platform: FakeSystemPlatform & PreviewTaskPlatform & AppPlatform;
+  readonly platform: FakeIntegrationPlatform &
+    FakeSystemPlatform &
+    PreviewTaskPlatform &
+    AppPlatform;
   readonly server: Bridge['server'];
   readonly biometrics: PreviewBiometrics;
   readonly display: PreviewDisplay;
@@ -79,6 +84,7 @@ export function createPreview(): Preview {
     platform: {
       ...device,
       ...createPreviewTaskPlatform(),
+      ...createPreviewIntegrationPlatform(),
       biometrics,
       keychain: createStoredKeychain(),
       systemUi: createPreviewSystemUi(device.systemUi),

@@ -22,6 +22,10 @@ import { createDownloadCollector } from '../core/files/createDownloadCollector';
 import { createSystemServices } from '../core/system/createSystemServices';
 import { createDataServices } from '../core/backup/createDataServices';
 import type { Database } from '../core/database/Database';
+import {
+  createIntegrationServices,
+  createIntegrationTools,
+} from '../core/integrations/createIntegrationServices';
 
 /** The composition root. It imports no React Native module, so that Node can run it. */
 export async function createServices(
@@ -58,6 +62,7 @@ async function composeServices(
   const browserTools = downloads.reportDownloads(
     createBrowserTools({ ...base, sites, pageOpener, files, downloads }),
   );
+  const integrationServices = createIntegrationServices(base);
   const runs: RunService = await createRunService({
     database,
     chats,
@@ -70,6 +75,7 @@ async function composeServices(
       browserTools,
       async () => [createTaskTool({ tasks, locale: platform.locale })],
       createDocumentTools(files),
+      createIntegrationTools({ ...base, ...integrationServices, files }),
       toolServers.loadTools,
     ],
     toolInstructions: BROWSER_INSTRUCTIONS,
@@ -82,7 +88,7 @@ async function composeServices(
     pageOpener,
   });
 
-  const homeServices = createHomeServices({ ...base, runs, tasks });
+  const homeServices = createHomeServices({ ...base, ...integrationServices, runs, tasks });
   const systemServices = createSystemServices({
     ...base,
     chats,
@@ -98,6 +104,7 @@ async function composeServices(
     backups,
     ...systemServices,
     ...homeServices,
+    ...integrationServices,
     tasks,
     notifications,
     files,

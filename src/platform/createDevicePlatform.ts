@@ -19,6 +19,7 @@ import { createTaskPlatform } from './tasks/createTaskPlatform';
 import { TimePicker } from './tasks/TimePicker';
 import { createFilePlatform } from './files/createFilePlatform';
 import { createSystemPlatform } from './system/createSystemPlatform';
+import { createIntegrationPlatform } from './integrations/createIntegrationPlatform';
 
 const views = { TimePicker, BrowserView };
 
@@ -42,6 +43,7 @@ export function createDevicePlatform(): Platform & { views: typeof views } {
     ...createTaskPlatform(),
     ...createSystemPlatform(),
     ...createHomePlatform(),
+    ...createIntegrationPlatform(),
     ...createFilePlatform(),
     views,
   };

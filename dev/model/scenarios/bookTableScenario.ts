@@ -8,6 +8,7 @@ import {
   parseTimeMinutes,
   type TableRequest,
 } from './parseTableRequest';
+import { createCalendarOffer } from './integrationScenarios';
 
 const CHANGE_NOTE = /wants a change first: (.*)/s;
 const MAX_TOOL_CALL_COUNT = 30;
@@ -43,7 +44,7 @@ export const bookTableScenario: Scenario = {
     const nextReply =
       isStuck || toolCalls.length > MAX_TOOL_CALL_COUNT
         ? null
-        : (reportConfirmation(page) ??
+        : (reportConfirmation(page, turn) ??
           confirmBooking(page) ??
           fillContactDetails(page, turn) ??
           chooseParty(page, request) ??
@@ -111,10 +112,17 @@ function confirmBooking(page: ScriptedPage): ReplyPart[] | null {
   return button ? [buildActions({ action: 'click', ref: button.ref })] : null;
 }
 
-function reportConfirmation({ title, textLines }: ScriptedPage): ReplyPart[] | null {
+function reportConfirmation(
+  { title, textLines }: ScriptedPage,
+  turn: ScriptedTurn,
+): ReplyPart[] | null {
   if (!/confirmed/i.test(title)) return null;
   const table = textLines.find((line) => /guests?$/.test(line)) ?? 'your table';
   const reference = /reference is ([\w-]+)/.exec(textLines.join('\n'))?.[1];
   const referenceText = reference ? ` Your reference is **${reference}**.` : '';
-  return [buildText(`You’re booked at Osteria Luna: **${table}**.${referenceText}`)];
+  return [
+    buildText(
+      `You’re booked at Osteria Luna: **${table}**.${referenceText}${createCalendarOffer(turn)}`,
+    ),
+  ];
 }

@@ -12,6 +12,7 @@ import { spendingScreens } from '../../screens/spending/spendingScreens';
 import { fileScreens } from '../../screens/files/fileScreens';
 import { siteScreens } from '../../screens/sites/siteScreens';
 import { privacyScreens } from '../../screens/privacy/privacyScreens';
+import { integrationScreens } from '../../screens/integrations/integrationScreens';
 
 /** One entry per area. */
 export const stackScreens: readonly ScreenDefinition[] = [
@@ -28,4 +29,5 @@ export const stackScreens: readonly ScreenDefinition[] = [
   ...toolServerScreens,
   ...taskScreens,
   ...homeScreens,
+  ...integrationScreens,
 ];

@@ -1,12 +1,11 @@
 import type { Observable } from 'rxjs';
 import type { Calendar, CalendarEvent } from '../calendar/Calendar';
-import type { IntegrationGrantService } from '../integrations/integrationGrants';
 import type { PermissionStatus } from '../integrations/Permission';
 import type { LocationProvider } from '../location/LocationProvider';
 import type { TravelTimeEstimator } from '../maps/TravelTimeEstimator';
 import type { NavigationTarget } from '../notifications/NotificationCenter';
 import type { FollowedPrice, Task } from '../tasks/Task';
-import type { Forecast, WeatherClient } from '../weather/Weather';
+import type { Forecast } from '../weather/Weather';
 import type { WeatherPlace } from './widgetSettings';
 
 export interface HomePlatform {
@@ -55,7 +54,4 @@ export interface HomeService {
 
 export interface HomeServices {
   readonly home: HomeService;
-  readonly integrationGrants: IntegrationGrantService;
-  readonly weather: WeatherClient;
-  readonly travelTime: TravelTimeEstimator;
 }

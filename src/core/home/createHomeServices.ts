@@ -9,16 +9,11 @@ import {
   switchMap,
   type Observable,
 } from 'rxjs';
-import type { AuditLog } from '../audit/AuditLog';
 import type { DevicePlatform } from '../device/DevicePlatform';
 import { observeInterval } from '../device/observeInterval';
-import { createIntegrationGrantService } from '../integrations/integrationGrants';
-import { createTravelTimeEstimator } from '../maps/createTravelTimeEstimator';
-import { createAuditedFetch } from '../network/createAuditedFetch';
 import type { RunService } from '../runs/RunService';
 import type { SettingsService } from '../settings/SettingsService';
 import type { TaskService } from '../tasks/TaskService';
-import { createWeatherClient } from '../weather/createWeatherClient';
 import { createMeetingLoader } from './createMeetingLoader';
 import { createWeatherLoader } from './createWeatherLoader';
 import type {
@@ -30,34 +25,23 @@ import type {
 } from './HomeService';
 import { listNeedsYouItems } from './listNeedsYouItems';
 import { weatherPlaceSetting } from './widgetSettings';
+import type { IntegrationServices } from '../integrations/createIntegrationServices';
 
 const MEETING_REFRESH_MS = 60_000;
 const WEATHER_REFRESH_MS = 10 * 60_000;
 
-interface Dependencies {
+interface Dependencies extends IntegrationServices {
   platform: DevicePlatform & HomePlatform;
   settings: SettingsService;
-  auditLog: AuditLog;
   runs: RunService;
   tasks: TaskService;
 }
 
 export function createHomeServices(dependencies: Dependencies): HomeServices {
-  const { platform, settings, auditLog } = dependencies;
-  const auditedFetch = createAuditedFetch({ fetch: platform.fetch, auditLog });
-  const services = {
-    integrationGrants: createIntegrationGrantService({
-      settings,
-      appLifecycle: platform.appLifecycle,
-      permissions: { calendar: platform.calendar, maps: platform.location },
-    }),
-    weather: createWeatherClient({ ...platform, auditedFetch }),
-    travelTime: createTravelTimeEstimator({ ...platform, auditedFetch, auditLog }),
-  };
-  return { ...services, home: createHomeService({ ...dependencies, ...services }) };
+  return { home: createHomeService(dependencies) };
 }
 
-function createHomeService(dependencies: Dependencies & Omit<HomeServices, 'home'>): HomeService {
+function createHomeService(dependencies: Dependencies): HomeService {
   const { platform, settings, runs, tasks, integrationGrants, weather, travelTime } = dependencies;
   const loadMeeting = createMeetingLoader({ ...platform, travelTime });
   const loadWeather = createWeatherLoader({ ...platform, weather });
@@ -89,8 +73,12 @@ function createHomeService(dependencies: Dependencies & Omit<HomeServices, 'home
         settings.observeSetting(weatherPlaceSetting),
         observeRefreshes(WEATHER_REFRESH_MS),
       ]).pipe(
-        switchMap(([{ isEnabled }, place]) =>
-          isEnabled ? loadWeather(place) : of<WeatherState>({ kind: 'disabled' }),
+        switchMap(([{ isEnabled, systemStatus }, place]) =>
+          isEnabled
+            ? loadWeather(place)
+            : of<WeatherState>({
+                kind: systemStatus === 'denied' ? 'location_denied' : 'disabled',
+              }),
         ),
       ),
     observeFollowedPrices: () =>

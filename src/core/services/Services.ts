@@ -13,9 +13,11 @@ import type { SpendingService } from '../spending/SpendingService';
 import type { FileServices } from '../files/createFileServices';
 import type { SiteService } from '../sites/SiteService';
 import type { SystemServices } from '../system/createSystemServices';
+import type { IntegrationServices } from '../integrations/createIntegrationServices';
 
 /** What screens may call. */
-export interface Services extends SystemServices, FileServices, TaskServices, HomeServices {
+export interface Services
+  extends SystemServices, FileServices, IntegrationServices, TaskServices, HomeServices {
   readonly device: Omit<DevicePlatform, 'fetch' | 'keychain'>;
   readonly settings: SettingsService;
   readonly auditLog: AuditLog;

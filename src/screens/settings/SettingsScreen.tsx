@@ -9,6 +9,7 @@ import { ProvidersRow } from '../providers/ProvidersRow';
 import { ToolServersRow } from '../mcp/ToolServersRow';
 import { SpendingRow } from '../spending/SpendingRow';
 import { SiteSessionsRow } from '../sites/SiteSessionsRow';
+import { IntegrationsRow } from '../integrations/IntegrationsRow';
 
 /** Each row belongs to its area and reads its own data. */
 export function SettingsScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
         <ProvidersRow />
         <DefaultModelRow />
         <SpendingRow />
+        <IntegrationsRow />
         <ToolServersRow />
       </ListGroup>
       <PrivacyGroups />
