@@ -17,13 +17,15 @@ export function SettingsScreen(): ReactElement {
     <Screen header={<LargeHeader title="Settings" />}>
       <ListGroup>
         <UserProfileRow />
-        <SiteSessionsRow />
       </ListGroup>
       <ListGroup>
         <ProvidersRow />
         <DefaultModelRow />
         <SpendingRow />
+      </ListGroup>
+      <ListGroup>
         <IntegrationsRow />
+        <SiteSessionsRow />
         <ToolServersRow />
       </ListGroup>
       <PrivacyGroups />
