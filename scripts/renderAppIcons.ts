@@ -16,6 +16,7 @@ const ICONS = [
     tile: `<rect width="100" height="100" fill="${ACCENT_COLOR}"/>`,
   },
   { fileName: 'adaptive-icon.png', glyphScale: 0.42, tile: '' },
+  { fileName: 'notification-icon.png', glyphScale: 0.96, tile: '' },
   {
     fileName: 'splash-icon.png',
     glyphScale: 0.56,

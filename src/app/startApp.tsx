@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { Platform } from '../core/services/Platform';
 import type { PlatformViews } from '../screens/services/PlatformViews';
 import { App } from './App';
+import { registerBackgroundHandlers } from './registerBackgroundHandlers';
 import { createServiceHost } from './createServiceHost';
 
 export type AppPlatform = Platform & { views: PlatformViews };
@@ -11,6 +12,6 @@ export function startApp(platform: AppPlatform): void {
   const host = createServiceHost(platform);
   const { loadServices } = host;
 
-  platform.backgroundScheduler.setHandler(async () => (await loadServices()).tasks.runDueChecks());
+  registerBackgroundHandlers(platform, loadServices);
   registerRootComponent(() => <App host={host} views={platform.views} />);
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { LaunchHandler } from '../../screens/launch/LaunchHandler';
 import type { StackParamList } from '../../screens/navigation/routes';
 import { ScreenErrorBoundary } from '../../screens/navigation/ScreenErrorBoundary';
 import { isOnboardingCompleteSetting } from '../../screens/onboarding/useCompleteOnboarding';
@@ -57,6 +58,7 @@ export function AppNavigator({
       </Stack.Navigator>
       <RunPromptPresenter />
       <NotificationTapHandler />
+      <LaunchHandler />
     </NavigationContainer>
   );
 }

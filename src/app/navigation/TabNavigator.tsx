@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActiveJobBar } from '../../screens/background/ActiveJobBar';
 import { ChatListScreen } from '../../screens/chats/ChatListScreen';
 import { FilesScreen } from '../../screens/files/FilesScreen';
 import { HomeScreen } from '../../screens/home/HomeScreen';
@@ -25,7 +26,12 @@ function TabContent({ children }: { children: ReactNode }): ReactElement {
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <ActiveJobBar />
+          <TabBar {...props} />
+        </>
+      )}
       screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       screenOptions={{ headerShown: false }}
     >

@@ -5,7 +5,9 @@ const APP_PROTOCOL = 'aitaskagent:';
 
 export const launchTargetSchema = z.union([
   navigationTargetSchema,
-  z.object({ kind: z.enum(['home', 'tasks', 'new_task']) }),
+  z.object({ kind: z.literal('home') }),
+  z.object({ kind: z.literal('tasks') }),
+  z.object({ kind: z.literal('new_task') }),
 ]);
 
 export type LaunchTarget = z.infer<typeof launchTargetSchema>;

@@ -1,14 +1,14 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { LargeHeader } from '../../ui/LargeHeader';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useObservable } from '../services/useObservable';
 import { useServices } from '../services/useServices';
@@ -46,12 +46,14 @@ export function TasksScreen(): ReactElement {
         <TaskCard key={task.id} task={task} />
       ))}
       {taskList && taskList.length > 0 && (
-        <Text variant="caption" color="textSecondary" style={styles.note}>
-          Your phone decides when checks run. Any that it misses run when you open the app.
-        </Text>
+        <ListGroup footer="Your phone decides when checks run. Any that it misses run when you open the app.">
+          <ListRow
+            icon={AlarmClock}
+            title="Run checks on time"
+            onPress={() => navigation.navigate('TaskTiming')}
+          />
+        </ListGroup>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.sm } });
