@@ -39,7 +39,7 @@ async function createFailingTask({ tasks }: TestServices) {
     title: 'Shoes',
     instruction: 'Watch the shoes',
     url: 'https://shop.example/shoes',
-    variant: '',
+    variant: null,
     conditions: [{ kind: 'price_drop' }],
     schedule: { ...DEFAULT_SCHEDULE, frequency: 'daily' },
     modelId: null,
@@ -161,6 +161,7 @@ test.each([
   const closedServices = await createTestServices();
   const { platform } = closedServices;
   const { id: taskId } = await createFailingTask(closedServices);
+  await expect.poll(platform.backgroundScheduler.isEnabled).toBe(true);
   await closedServices.closeServices();
   platform.setActive(false);
   platform.advanceTime(TWO_DAYS_MS);

@@ -20,6 +20,7 @@ async function startJob({ isExecutionAvailable = true, hasQuestion = false } = {
   onTestFinished(
     startBackgroundRuns({ platform: device, runs, notifications: notificationCenter }),
   );
+  onTestFinished(() => finishStep());
   const run = await startRun();
   await vi.waitFor(() => expect(execute).toHaveBeenCalled());
   return {
