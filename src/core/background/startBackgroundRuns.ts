@@ -39,10 +39,12 @@ export function startBackgroundRuns(dependencies: Dependencies): () => Promise<v
     }
   }
 
-  async function reportStatus(activeRuns: Run[]): Promise<void> {
+  /** Repeats the status on return, because the system grants time only in the foreground. */
+  async function reportStatus(activeRuns: Run[], isAppActive: boolean): Promise<void> {
     const status = describeWorkStatus(activeRuns);
-    if (JSON.stringify(status) === reportedStatusJson) return;
-    reportedStatusJson = JSON.stringify(status);
+    const statusJson = JSON.stringify(status && [status, isAppActive]);
+    if (statusJson === reportedStatusJson) return;
+    reportedStatusJson = statusJson;
     await backgroundExecution.setWorkStatus(status);
   }
 
@@ -55,7 +57,7 @@ export function startBackgroundRuns(dependencies: Dependencies): () => Promise<v
       await (isAppActive || isGranted ? resumeRuns() : pauseRuns(activeRuns));
       // Notifications go first, because the system suspends the app once its time is released.
       await updateNotifications({ activeRuns, isAppActive, appPausedRunIds }).catch(console.error);
-      await reportStatus(activeRuns);
+      await reportStatus(activeRuns, isAppActive);
     }).catch(console.error);
   });
 
@@ -70,6 +72,6 @@ export function startBackgroundRuns(dependencies: Dependencies): () => Promise<v
 
   return () => {
     subscription.unsubscribe();
-    return enqueue(() => reportStatus([]));
+    return enqueue(() => reportStatus([], false));
   };
 }
