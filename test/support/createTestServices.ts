@@ -18,6 +18,15 @@ const unsupportedBrowser: Browser = {
   deleteSiteData: async () => undefined,
 };
 
+export function createTestPlatform(overrides: Partial<Platform> = {}): TestPlatform {
+  return {
+    ...createFakeDevice({ fetch: createScriptedProviderFetch() }),
+    sqlite: createNodeSqliteDriver(),
+    browser: unsupportedBrowser,
+    ...overrides,
+  } as TestPlatform;
+}
+
 /**
  * Returns the app's services on real SQLite, with fakes and the scripted provider. Pass an earlier
  * `platform` as `overrides` to restart on the same data. The caller must call `closeServices`.
@@ -26,12 +35,7 @@ export async function createTestServices(
   overrides: Partial<Platform> = {},
   options: { modelBackend?: ModelBackend } = {},
 ): Promise<TestServices> {
-  const platform = {
-    ...createFakeDevice({ fetch: createScriptedProviderFetch() }),
-    sqlite: createNodeSqliteDriver(),
-    browser: unsupportedBrowser,
-    ...overrides,
-  } as TestPlatform;
+  const platform = createTestPlatform(overrides);
   return { ...(await createServices(platform, options)), platform };
 }
 
