@@ -89,7 +89,8 @@ function parseRecords(
     .flatMap(([, bytes]) => pageSchema.parse(parseJson(bytes)));
   const storedVersion = manifest.collectionVersions[name] ?? currentVersion;
   for (let version = storedVersion + 1; version <= currentVersion; version++) {
-    records = records.flatMap((record) => definition.migrationStrategies[version]?.(record) ?? []);
+    const migrateRecord = definition.migrationStrategies[version];
+    records = records.flatMap((record) => migrateRecord?.(record) ?? []);
   }
   if (new Set(records.map(({ id }) => id)).size < records.length) {
     throw new Error(`Collection ${name} has a repeated id`);

@@ -11,20 +11,31 @@ async function deleteBrowserProfiles(browser: Browser): Promise<void> {
 }
 
 /**
+ * The system may refuse these, for example where it has no widgets, and that must not lock the
+ * user out of the app. New services set the widgets and the background work again.
+ */
+async function clearSystemState(platform: Platform): Promise<void> {
+  const operations = [
+    platform.backgroundScheduler.setEnabled(false),
+    platform.notificationCenter.cancelAllNotifications(),
+    platform.shareInbox.clearShare(),
+    ...SYSTEM_WIDGET_NAMES.map((name) =>
+      platform.systemWidgets.updateWidget(name, [{ startsAt: 0, content: EMPTY_CONTENT[name] }]),
+    ),
+  ];
+  await Promise.all(operations.map((operation) => operation.catch(console.error)));
+}
+
+/**
  * Erases everything that the app keeps about the user. The services must be closed. Every step is
  * idempotent and runs even when another one fails; the first failure is thrown at the end.
  */
 export async function eraseUserData(platform: Platform): Promise<void> {
   const { fileStorage } = platform;
   const results = await Promise.allSettled([
-    platform.backgroundScheduler.setEnabled(false),
-    platform.notificationCenter.cancelAllNotifications(),
+    clearSystemState(platform),
     platform.sqlite.deleteDatabaseFile(DATABASE_FILE_NAME),
     platform.keychain.deleteAllSecrets(),
-    platform.shareInbox.clearShare(),
-    ...SYSTEM_WIDGET_NAMES.map((name) =>
-      platform.systemWidgets.updateWidget(name, [{ startsAt: 0, content: EMPTY_CONTENT[name] }]),
-    ),
     deleteBrowserProfiles(platform.browser),
     ...USER_DATA_DIRECTORIES.map((directory) => fileStorage.deletePath(directory)),
     fileStorage.clearCache(),

@@ -40,8 +40,6 @@ export interface TaskService {
   /** Resolves when every due check has ended. */
   runDueChecks(): Promise<void>;
 
-  /** Disables every task, for example after a restore. */
-  pauseAllTasks(): Promise<void>;
   /** Cancels the checks under way, the background work and every notification. */
   cancelAllWork(): Promise<void>;
   /** Cancels the checks under way and starts no more. Call it before the database closes. */

@@ -34,9 +34,6 @@ export function createTaskServices(dependencies: Dependencies): TaskServices {
       runCheck: scheduler.runCheck,
       runDueChecks: scheduler.runDueChecks,
       stopScheduler: scheduler.stopScheduler,
-      async pauseAllTasks() {
-        for (const { id } of await store.listTasks()) await editor.setTaskEnabled(id, false);
-      },
       async cancelAllWork() {
         await scheduler.queue.cancelAllChecks();
         await backgroundScheduler.setEnabled(false);

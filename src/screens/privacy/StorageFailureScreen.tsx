@@ -35,7 +35,8 @@ const FAULT_TEXTS = {
   unknown: {
     icon: CircleAlert,
     title: 'Your data couldn’t be opened',
-    description: 'Nothing has been reset. Try again, and check that the app is up to date.',
+    description:
+      'Try again, and check that the app is up to date. It never deletes anything unless you ask.',
   },
 };
 

@@ -174,10 +174,10 @@ test('keeps the local time after a zone change', async () => {
   expect(new Date((await getTask()).nextRunAt).toISOString()).toContain('T20:00');
 });
 
-test('runs no check and no background work after pauseAllTasks', async () => {
-  const { platform, tasks, listStates } = await followPage(renderPrice('$45.00'));
+test('runs no check and no background work while the only task is paused', async () => {
+  const { platform, tasks, id, listStates } = await followPage(renderPrice('$45.00'));
 
-  await tasks.pauseAllTasks();
+  await tasks.setTaskEnabled(id, false);
   platform.advanceTime(2 * DAY_MS);
   await tasks.runDueChecks();
 
