@@ -1,3 +1,4 @@
+import type { Observable } from 'rxjs';
 import type { AuditLog } from '../audit/AuditLog';
 import { createCalendarIntegration } from '../calendar/createCalendarIntegration';
 import { createContactsIntegration } from '../contacts/createContactsIntegration';
@@ -12,6 +13,8 @@ import { createTravelTimeEstimator } from '../maps/createTravelTimeEstimator';
 import type { TravelTimeEstimator } from '../maps/TravelTimeEstimator';
 import { createMusicIntegration } from '../music/createMusicIntegration';
 import { createAuditedFetch } from '../network/createAuditedFetch';
+import { observeOnDeviceStatus } from '../on-device/observeOnDeviceStatus';
+import type { OnDeviceStatus } from '../on-device/OnDeviceModel';
 import { createRemindersIntegration } from '../reminders/createRemindersIntegration';
 import type { SettingsService } from '../settings/SettingsService';
 import { createSmartHomeIntegration } from '../smart-home/createSmartHomeIntegration';
@@ -35,6 +38,7 @@ export interface IntegrationServices {
   readonly integrationGrants: IntegrationGrantService;
   readonly weather: WeatherClient;
   readonly travelTime: TravelTimeEstimator;
+  observeOnDeviceStatus(): Observable<OnDeviceStatus>;
 }
 
 interface Dependencies {
@@ -73,6 +77,7 @@ export function createIntegrationServices({
     }),
     weather: createWeatherClient({ ...platform, auditedFetch }),
     travelTime: createTravelTimeEstimator({ ...platform, auditedFetch, auditLog }),
+    observeOnDeviceStatus: () => observeOnDeviceStatus(platform),
   };
 }
 

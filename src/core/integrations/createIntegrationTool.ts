@@ -70,7 +70,7 @@ async function executePlan(plan: OperationPlan): Promise<ToolResult> {
   const output = await plan.execute().catch((error: unknown): ToolResult => ({
     text: `Failed: ${error instanceof Error ? error.message : String(error)}`,
     isError: true,
-    approvalOutcome: { kind: 'executed' },
+    approvalOutcome: { kind: 'invalidated' },
   }));
   const result = typeof output === 'string' ? { text: output } : output;
   return { ...result, text: delimitUntrustedText(result.text), hasPrivateData: true };

@@ -92,6 +92,36 @@ const DESCRIPTIONS: Record<
     description: 'Paid models are paused until next month, or until you raise your limit.',
     fix: 'raise_limit',
   }),
+  on_device_unsupported: () => ({
+    title: 'Not available on this phone',
+    description: 'The on-device model needs an iPhone with Apple Intelligence. Choose another.',
+    fix: 'choose_model',
+  }),
+  on_device_turned_off: () => ({
+    title: 'Apple Intelligence is off',
+    description: 'Turn it on in your phone’s Settings, under Apple Intelligence & Siri.',
+    fix: 'retry',
+  }),
+  on_device_downloading: () => ({
+    title: 'The model is still downloading',
+    description: 'Your phone fetches it on Wi-Fi. Try again in a few minutes.',
+    fix: 'retry',
+  }),
+  on_device_context_full: () => ({
+    title: 'Too long for the on-device model',
+    description: 'Shorten your message, start a new chat, or choose another model.',
+    fix: 'choose_model',
+  }),
+  on_device_unsupported_language: () => ({
+    title: 'Language not supported',
+    description: 'The on-device model can’t answer in this language. Choose another model.',
+    fix: 'choose_model',
+  }),
+  on_device_busy: () => ({
+    title: 'The on-device model is busy',
+    description: 'Keep the app open and try again in a moment.',
+    fix: 'retry',
+  }),
   unknown: ({ providerLabel, detail }) => ({
     title: `${providerLabel} couldn’t answer`,
     description: detail ?? 'Something unexpected happened. Try again.',

@@ -31,4 +31,6 @@ export const providerSchema = z.object({
 
 export type Provider = z.infer<typeof providerSchema>;
 export type ProviderKind = Provider['kind'];
+/** The on-device provider has no stored record. */
+export type ModelProviderKind = ProviderKind | 'on_device';
 export type ProviderStatus = Provider['status'];

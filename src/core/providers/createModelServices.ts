@@ -1,11 +1,13 @@
 import type { AuditLog } from '../audit/AuditLog';
 import type { Database } from '../database/Database';
 import type { DevicePlatform } from '../device/DevicePlatform';
+import type { IntegrationPlatform } from '../integrations/IntegrationPlatform';
 import { createModelService } from '../models/createModelService';
 import { createHttpModelBackend } from '../models/http/createHttpModelBackend';
 import type { ModelBackend } from '../models/ModelBackend';
 import type { ModelService } from '../models/ModelService';
 import { createAuditedFetch } from '../network/createAuditedFetch';
+import { withOnDeviceModel } from '../on-device/withOnDeviceModel';
 import type { SettingsService } from '../settings/SettingsService';
 import { createSpendingService } from '../spending/createSpendingService';
 import type { SpendingService } from '../spending/SpendingService';
@@ -14,7 +16,7 @@ import { createProviderStore } from './createProviderStore';
 import type { ProviderService } from './ProviderService';
 
 interface Dependencies {
-  platform: DevicePlatform;
+  platform: DevicePlatform & Pick<IntegrationPlatform, 'onDeviceModel'>;
   database: Database;
   settings: SettingsService;
   auditLog: AuditLog;
@@ -43,6 +45,9 @@ export function createModelServices(dependencies: Dependencies): {
       clock,
       cryptography,
     }),
-    models: createModelService({ providerStore, settings, modelBackend, spending }),
+    models: withOnDeviceModel(
+      createModelService({ providerStore, settings, modelBackend, spending }),
+      { onDeviceModel: platform.onDeviceModel, settings },
+    ),
   };
 }

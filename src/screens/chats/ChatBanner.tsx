@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkle from 'lucide-react-native/icons/sparkle';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { switchMap } from 'rxjs';
 import type { Chat } from '../../core/chats/Chat';
 import { describeModelFailure } from '../../core/models/describeModelFailure';
 import type { ModelFailure } from '../../core/models/ModelFailure';
+import { ON_DEVICE_MODEL } from '../../core/on-device/onDeviceModelDefinition';
 import type { Run } from '../../core/runs/Run';
 import { monthlyLimitSetting } from '../../core/spending/SpendingService';
 import { Banner } from '../../ui/Banner';
@@ -17,6 +17,8 @@ import { AddProviderBanner } from '../providers/AddProviderBanner';
 import { useProviders } from '../providers/useProviders';
 import { useObservable } from '../services/useObservable';
 import { useServices } from '../services/useServices';
+import { OfflineBanner } from './OfflineBanner';
+import { OnDeviceBanner } from './OnDeviceBanner';
 
 interface ChatBannerProps {
   chat: Chat;
@@ -35,7 +37,7 @@ export function ChatBanner({ chat, latestRun, onRetry }: ChatBannerProps): React
     navigation.navigate('ModelPicker', { chatId: chat.id, selectedModelId: model?.id });
 
   if (model === undefined || defaultModel === undefined) return null;
-  if (defaultModel === null) return <AddProviderBanner />;
+  if (model === null && defaultModel === null) return <AddProviderBanner />;
   if (model === null) {
     return (
       <Banner
@@ -67,14 +69,9 @@ export function ChatBanner({ chat, latestRun, onRetry }: ChatBannerProps): React
         />
       );
   }
-  if (isOnline === false) {
-    const description = model.isAvailableOffline
-      ? 'This model can still answer, but it can’t browse.'
-      : 'Your draft is kept until you’re back online.';
-    return (
-      <Banner tone="neutral" icon={WifiOff} title="You’re offline" description={description} />
-    );
-  }
+  if (model.id === ON_DEVICE_MODEL.id)
+    return <OnDeviceBanner isOnline={isOnline} onSwitch={openPicker} />;
+  if (isOnline === false) return <OfflineBanner chatId={chat.id} model={model} />;
   if (model.toolSupport === 'unsupported' && latestRun?.modelId !== model.id) {
     return (
       <Banner

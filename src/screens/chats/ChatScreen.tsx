@@ -67,6 +67,7 @@ function ChatContent({ chat }: { chat: Chat }): ReactElement {
     >
       {isTranscriptEmpty && (
         <ChatEmptyState
+          modelId={chat.modelId}
           onSelect={(text) => draftStore.editDraft({ ...draftStore.draft$.value, text })}
         />
       )}

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AvailableModel } from '../../core/models/ModelService';
+import { ON_DEVICE_PROVIDER_KIND } from '../../core/on-device/onDeviceModelDefinition';
 import type { Provider } from '../../core/providers/Provider';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
@@ -19,8 +20,15 @@ interface ModelListProps {
 
 type ListItem = { id: string } & ({ title: string } | ModelRowItem);
 
-/** Starred models first, then one group per provider. */
-function buildListItems(models: AvailableModel[], providers: Provider[]): ListItem[] {
+const ON_DEVICE_PROVIDER = {
+  id: ON_DEVICE_PROVIDER_KIND,
+  kind: ON_DEVICE_PROVIDER_KIND,
+  label: 'On this phone',
+} as const;
+
+/** Starred models first, then the on-device model, then one group per provider. */
+function buildListItems(models: AvailableModel[], storedProviders: Provider[]): ListItem[] {
+  const providers = [ON_DEVICE_PROVIDER, ...storedProviders];
   const groups = [
     { id: 'starred', title: 'Starred', members: models.filter((model) => model.isStarred) },
     ...providers.map(({ id, label }) => ({

@@ -1,7 +1,11 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ON_DEVICE_MODEL } from '../../core/on-device/onDeviceModelDefinition';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Sheet } from '../../ui/Sheet';
+import { SPACING } from '../../ui/theme';
 import type { ScreenProps } from '../navigation/routes';
 import { useFailureToast } from '../services/useFailureToast';
 import { useObservable } from '../services/useObservable';
@@ -13,6 +17,8 @@ export function ModelPickerScreen({ route, navigation }: ScreenProps<'ModelPicke
   const { models, chats, device } = useServices();
   const reportFailure = useFailureToast();
   const availableModels = useObservable(() => models.observeModels(), [models]);
+  const hasOnlyOnDeviceModel =
+    availableModels?.length === 1 && availableModels[0]?.id === ON_DEVICE_MODEL.id;
 
   function selectModel(modelId: string): void {
     device.systemUi.playHaptic('selection');
@@ -44,6 +50,17 @@ export function ModelPickerScreen({ route, navigation }: ScreenProps<'ModelPicke
           onSelect={selectModel}
         />
       )}
+      {hasOnlyOnDeviceModel && (
+        <View style={styles.addProvider}>
+          <Button
+            label="Add a provider to browse and book"
+            variant="secondary"
+            onPress={() => navigation.replace('ProviderEdit', {})}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ addProvider: { padding: SPACING.lg } });

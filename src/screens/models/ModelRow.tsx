@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { AvailableModel } from '../../core/models/ModelService';
-import type { ProviderKind } from '../../core/providers/Provider';
+import type { ModelProviderKind } from '../../core/providers/Provider';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -15,7 +15,7 @@ import { describeModel } from './describeModel';
 
 export interface ModelRowItem {
   model: AvailableModel;
-  providerKind: ProviderKind;
+  providerKind: ModelProviderKind;
   /** The position in its group, whose outer corners are rounded. */
   isFirst: boolean;
   isLast: boolean;

@@ -1,5 +1,6 @@
 import type { AvailableModel } from '../../core/models/ModelService';
 import type { ModelPrice } from '../../core/models/ProviderModel';
+import { ON_DEVICE_MODEL } from '../../core/on-device/onDeviceModelDefinition';
 
 /** US dollars per million tokens, at three input tokens for each output token. */
 const LOW_COST_LIMIT = 1.5;
@@ -16,13 +17,14 @@ const TOOL_LABELS = { supported: 'Browses', unsupported: 'Chat only', unknown: '
 
 /** Returns for example "Browses · reads images · low cost". */
 export function describeModel({
+  id,
   toolSupport,
   canReadImages,
   isAvailableOffline,
   price,
 }: AvailableModel): string {
   return [
-    TOOL_LABELS[toolSupport],
+    id === ON_DEVICE_MODEL.id ? 'Quick answers' : TOOL_LABELS[toolSupport],
     canReadImages && 'reads images',
     isAvailableOffline && 'works offline',
     price && describePrice(price),

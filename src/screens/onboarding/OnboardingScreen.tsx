@@ -14,13 +14,12 @@ import { SPACING, useTheme } from '../../ui/theme';
 import type { ScreenProps } from '../navigation/routes';
 import { useBiometricName } from '../services/useBiometricName';
 import { useOpenUrl } from '../services/useOpenUrl';
-import { useCompleteOnboarding } from './useCompleteOnboarding';
+import { NoProviderButton } from './NoProviderButton';
 
 const MIN_FULL_HEADLINE_WIDTH = 360;
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { colors } = useTheme();
-  const completeOnboarding = useCompleteOnboarding();
   const openUrl = useOpenUrl();
   const isNarrow = useWindowDimensions().width < MIN_FULL_HEADLINE_WIDTH;
   return (
@@ -32,7 +31,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             label="Add provider"
             onPress={() => navigation.navigate('ProviderEdit', { isOnboarding: true })}
           />
-          <Button label="Look around first" variant="secondary" onPress={completeOnboarding} />
+          <NoProviderButton />
         </>
       }
     >

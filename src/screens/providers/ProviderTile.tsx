@@ -1,8 +1,9 @@
 import Server from 'lucide-react-native/icons/server';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { ProviderKind } from '../../core/providers/Provider';
+import type { ModelProviderKind } from '../../core/providers/Provider';
 import type { IconComponent } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { RADIUS, SIZE, TONE_COLORS, useTheme, type Tone } from '../../ui/theme';
@@ -12,7 +13,7 @@ const LOGO_SIZE = 22;
 const { paths } = providerLogos;
 
 const PROVIDER_TILES: Record<
-  ProviderKind,
+  ModelProviderKind,
   { tone: Tone } & ({ logo: string[] } | { icon: IconComponent })
 > = {
   gemini: { logo: paths.gemini, tone: 'info' },
@@ -24,9 +25,10 @@ const PROVIDER_TILES: Record<
   mistral: { logo: paths.mistral, tone: 'warning' },
   xai: { logo: paths.xai, tone: 'neutral' },
   custom_openai: { icon: Server, tone: 'accent' },
+  on_device: { icon: Smartphone, tone: 'accent' },
 };
 
-export function ProviderTile({ kind }: { kind: ProviderKind }): ReactElement {
+export function ProviderTile({ kind }: { kind: ModelProviderKind }): ReactElement {
   const { colors } = useTheme();
   const tile = PROVIDER_TILES[kind];
   if ('icon' in tile) return <IconTile {...tile} />;
