@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import {
   APPROVE_LABEL,
   BOOKING_REQUEST,
@@ -6,7 +7,7 @@ import {
 } from './support/bookingActions';
 import { completeOnboarding } from './support/onboardingActions';
 import { getButton, getField, openTab, sendMessage } from './support/pageActions';
-import { expect, test } from './support/test';
+import { test } from './support/test';
 
 test('a notification from a background run opens the approval sheet and books nothing', async ({
   phone,

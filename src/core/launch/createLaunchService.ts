@@ -1,6 +1,7 @@
 import { filter, firstValueFrom, map, merge, type Observable } from 'rxjs';
 import { match } from 'ts-pattern';
 import type { AttachmentService } from '../attachments/AttachmentService';
+import { resolveRunTarget } from '../background/resolveRunTarget';
 import type { Draft } from '../chats/Chat';
 import type { ChatService } from '../chats/ChatService';
 import { createSerialQueue } from '../database/createSerialQueue';
@@ -61,9 +62,11 @@ async function openDraft(
 }
 
 async function handleLink(dependencies: LaunchDependencies, link: AppLink): Promise<void> {
-  const { platform, settings, attachments } = dependencies;
+  const { platform, settings, runs, attachments } = dependencies;
   await match(link)
-    .with({ kind: 'open' }, ({ target }) => settings.setSetting(pendingLaunchSetting, { target }))
+    .with({ kind: 'open' }, async ({ target }) =>
+      settings.setSetting(pendingLaunchSetting, { target: await resolveRunTarget(runs, target) }),
+    )
     .with({ kind: 'draft' }, ({ text }) =>
       openDraft(dependencies, { draft: { text, attachments: [] } }),
     )
