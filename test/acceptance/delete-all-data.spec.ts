@@ -25,7 +25,7 @@ test('erases chats, keys, sessions, tasks and files, and returns to onboarding',
 
   expect(await countStoredItems(phone)).toEqual({ keys: 0, profiles: 0, files: 0 });
   await phone.relaunch();
-  await getButton(page, 'Look around first').click();
+  await getButton(page, 'Use on-device only').click();
   for (const [tab, expectedText] of [
     ['Chats', 'No chats yet'],
     ['Tasks', 'No tasks yet'],

@@ -65,7 +65,7 @@ export const runFlow: ScreenshotFlow = async ({ page, control, loadSampleData },
   await getButton(page, 'Try again').click();
   await getButton(page, 'Restore a backup').waitFor();
   await capture('privacy-onboarding');
-  await getButton(page, 'Look around first').click();
+  await getButton(page, 'Use on-device only').click();
   await openTab(page, 'Settings');
   await getButton(page, 'What left this phone').click();
   await getText(page, 'Nothing has left this phone').waitFor();

@@ -1,11 +1,13 @@
-import { getCalendars, listEvents } from 'expo-calendar';
+import { ExpoCalendarEvent, getCalendars, getDefaultCalendarSync, listEvents } from 'expo-calendar';
 import { createCalendar } from './createCalendar';
 
 jest.mock('expo-calendar', () => ({
   AttendeeStatus: { DECLINED: 'declined' },
   EntityTypes: { EVENT: 'event' },
   EventStatus: { CANCELED: 'canceled' },
+  ExpoCalendarEvent: { get: jest.fn() },
   getCalendars: jest.fn(),
+  getDefaultCalendarSync: jest.fn(),
   listEvents: jest.fn(),
 }));
 
@@ -26,4 +28,30 @@ test.each([
   expect(await createCalendar().listEvents(0, 1)).toMatchObject([
     { isDeclined: expectedIsDeclined },
   ]);
+});
+
+test('creates an event in the default calendar', async () => {
+  const calendar = { allowsModifications: true, isPrimary: true, createEvent: jest.fn() };
+  (getDefaultCalendarSync as jest.Mock).mockReturnValue(calendar);
+  (getCalendars as jest.Mock).mockResolvedValue([{ allowsModifications: true }, calendar]);
+
+  await createCalendar().createEvent({ title: 'Dinner', location: null, startsAt: 1, endsAt: 2 });
+
+  expect(calendar.createEvent).toHaveBeenCalledWith({
+    title: 'Dinner',
+    startDate: new Date(1),
+    endDate: new Date(2),
+  });
+});
+
+test('reports the recurrence and guests of an event', async () => {
+  (ExpoCalendarEvent.get as jest.Mock).mockResolvedValue({
+    recurrenceRule: { frequency: 'weekly' },
+    getAttendees: async () => [{ email: 'colleague@example.com' }],
+  });
+
+  expect(await createCalendar().getEvent('a')).toMatchObject({
+    isRecurring: true,
+    hasGuests: true,
+  });
 });
