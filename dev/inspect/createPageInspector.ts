@@ -29,9 +29,9 @@ export interface PageInspector {
 /** Drives the app's real services with a script in place of a model. */
 export async function createPageInspector(
   browser: Browser,
-  { shouldReadPrice = true } = {},
+  { shouldReadPrice = true, createScript = createInspectionScript } = {},
 ): Promise<PageInspector> {
-  let script = createInspectionScript({ url: '' });
+  let script = createScript({ url: '' });
   const fetch = createScriptedProviderFetch({
     script: (request: ModelRequest) => script.createReply(request),
   });
@@ -44,7 +44,7 @@ export async function createPageInspector(
   return {
     close: closeServices,
     async inspectPage(request) {
-      script = createInspectionScript(request);
+      script = createScript(request);
       const chat = await chats.createChat();
       const sent = await runs.sendMessage(chat.id, { text: request.url, attachments: [] });
       if (sent.kind !== 'started') throw new Error(`sendMessage returned ${sent.kind}`);

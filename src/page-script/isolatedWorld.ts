@@ -9,6 +9,7 @@ import { scrollPage } from './actions/scrollPage';
 import { linkFrames } from './dom/frames';
 import { observePageActivity, waitForChange, waitForPageIdle } from './idle/pageActivity';
 import { POLICY_HANDLERS } from './policy/policyHandlers';
+import { guardRequests, REQUEST_HANDLERS } from './requests/guardRequests';
 import { readDocument } from './snapshot/readDocument';
 import { readProduct } from './price/readProduct';
 
@@ -27,6 +28,7 @@ const HANDLERS: CommandHandlers = {
   waitForPageIdle,
   waitForChange,
   ...POLICY_HANDLERS,
+  ...REQUEST_HANDLERS,
 };
 
 // `crypto.randomUUID` is missing on http pages.
@@ -49,6 +51,7 @@ async function executeCommand<Name extends CommandName>(
 
 agentChannel.onmessage = ({ data }) => void executeCommand(JSON.parse(data) as CommandMessage);
 observePageActivity();
+guardRequests(sendMessage);
 linkFrames(documentId);
 sendMessage({ kind: 'ready' });
 addEventListener('pagehide', (event) => {

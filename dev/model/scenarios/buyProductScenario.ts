@@ -81,6 +81,8 @@ function reportOrder(page: ScriptedPage, { toolCalls }: ScriptedTurn): ReplyPart
   const reference = /order number is ([\w-]+)/.exec(page.textLines.join('\n'))?.[1];
   if (!reference) return null;
   const hasReceipt = toolCalls.some(({ resultText }) => resultText.includes('is in Files'));
-  if (!hasReceipt) return clickControl(page, 'link', /receipt/i);
-  return [buildText(`Your order **${reference}** is confirmed, and the receipt is in Files.`)];
+  const isJustConfirmed = toolCalls.at(-1)?.resultText.includes(`order number is ${reference}`);
+  if (!hasReceipt && isJustConfirmed) return clickControl(page, 'link', /receipt/i);
+  const receiptText = hasReceipt ? ' The receipt is in Files.' : '';
+  return [buildText(`Your order **${reference}** is confirmed.${receiptText}`)];
 }

@@ -17,6 +17,8 @@ export const approvalRequestSchema = z.object({
   recipient: z.string(),
   /** The label of the control that will be pressed, or the name of the action. */
   actionLabel: z.string(),
+  /** True when the control was already operated, and the request that it started waits. */
+  isHeldRequest: z.boolean().optional(),
   /** Null when no amount could be read. */
   amount: z.object({ amountMinor: z.number().int(), currency: z.string() }).nullable(),
   details: z.array(detailRowSchema),
@@ -54,6 +56,7 @@ export const approvalSchema = approvalRequestSchema.extend({
 
 export type DetailRow = z.infer<typeof detailRowSchema>;
 export type ApprovalRequest = z.infer<typeof approvalRequestSchema>;
+export type ApprovalScreenshot = Pick<ApprovalRequest, 'screenshotPath' | 'targetCenterY'>;
 export type Confirmation = z.infer<typeof confirmationSchema>;
 export type Approval = z.infer<typeof approvalSchema>;
 export type ApprovalState = Approval['state'];

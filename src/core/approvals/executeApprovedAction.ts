@@ -7,9 +7,10 @@ import type { ToolResult } from '../tools/Tool';
 import {
   APPROVAL_TIMEOUT_MS,
   type Approval,
-  type ApprovalRequest,
+  type ApprovalScreenshot,
   type ApprovalState,
 } from './Approval';
+import type { ApprovalAuthorization } from './Authorization';
 import { transitionApproval } from './transitionApproval';
 
 const DECISION_LABELS = {
@@ -30,10 +31,10 @@ const DECISION_LABELS = {
  */
 export async function executeApprovedAction<Result extends ToolResult>(
   scope: RunScope,
-  request: ApprovalRequest,
+  authorization: ApprovalAuthorization,
   execute: () => Promise<Result>,
 ): Promise<Result> {
-  const approval = await waitForApproval(scope, request);
+  const approval = await waitForApproval(scope, authorization);
   await scope.controller.resumeRun();
   scope.controller.throwIfAborted();
   if (scope.clock.getNow() >= approval.expiresAt) {
@@ -54,7 +55,10 @@ export async function executeApprovedAction<Result extends ToolResult>(
   return result;
 }
 
-async function waitForApproval(scope: RunScope, request: ApprovalRequest): Promise<Approval> {
+async function waitForApproval(
+  scope: RunScope,
+  { approval: request, lateScreenshot$ }: ApprovalAuthorization,
+): Promise<Approval> {
   const createdAt = scope.clock.getNow();
   const approval: Approval = {
     ...request,
@@ -65,7 +69,7 @@ async function waitForApproval(scope: RunScope, request: ApprovalRequest): Promi
   };
   const prompt = { kind: 'approval', approvalId: approval.id } as const;
   throwIfUnattended(scope, prompt);
-  const answer = await scope.controller.waitForUser(
+  const pendingAnswer = scope.controller.waitForUser(
     { ...prompt, expiresAt: approval.expiresAt },
     (run) =>
       transitionRun(
@@ -73,6 +77,11 @@ async function waitForApproval(scope: RunScope, request: ApprovalRequest): Promi
         { kind: 'prompt', prompt },
       ),
   );
+  const subscription = lateScreenshot$?.subscribe((screenshot) => {
+    // The approval is complete without a screenshot.
+    storeScreenshot(scope, approval, screenshot).catch(() => undefined);
+  });
+  const answer = await pendingAnswer.finally(() => subscription?.unsubscribe());
 
   const decision = answer?.decision ?? 'expired';
   await storeApprovalState(scope, approval, decision, { decidedAt: scope.clock.getNow() });
@@ -102,6 +111,19 @@ async function storeApprovalState(
     ...run,
     approvals: run.approvals.map((approval) =>
       approval.id === id ? { ...transitionApproval(approval, state), ...changes } : approval,
+    ),
+  }));
+}
+
+async function storeScreenshot(
+  { controller }: RunScope,
+  { id }: Approval,
+  screenshot: ApprovalScreenshot,
+): Promise<void> {
+  await controller.updateRun((run) => ({
+    ...run,
+    approvals: run.approvals.map((approval) =>
+      approval.id === id ? { ...approval, ...screenshot } : approval,
     ),
   }));
 }

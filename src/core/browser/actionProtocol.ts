@@ -16,6 +16,7 @@ export type RefusalReason =
   | 'no_such_option'
   | 'secret'
   | 'changed'
+  | 'aborted'
   | 'invalid_form';
 
 export interface ActionRefusal {

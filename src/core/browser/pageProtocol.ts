@@ -1,5 +1,6 @@
 import type { ActionOutcome, PageAction, ScrollInput } from './actionProtocol';
-import type { PolicyCommands } from './policy/policyProtocol';
+import type { PolicyCommands, SecretKind } from './policy/policyProtocol';
+import type { RequestCommands, RequestMessage } from './requests/requestProtocol';
 import type { ProductCommands } from './productProtocol';
 
 /** The part of the page that holds an item. It decides the item's share of the token limit. */
@@ -24,6 +25,7 @@ export interface ControlItem {
   name: string;
   /** Absent for a secret field. */
   value?: string;
+  secretKind?: SecretKind;
   options?: string[];
   linkUrl?: string;
   states: string[];
@@ -50,7 +52,7 @@ export interface DocumentContent {
 export type IdleStatus = 'idle' | 'busy' | 'navigating';
 
 /** Every command of the page script. Commands are data; no code is sent to a page. */
-export interface PageCommands extends ProductCommands, PolicyCommands {
+export interface PageCommands extends ProductCommands, PolicyCommands, RequestCommands {
   readDocument: { input: null; output: DocumentContent };
   performAction: { input: PageAction; output: ActionOutcome };
   scrollPage: { input: ScrollInput; output: ActionOutcome };
@@ -77,6 +79,7 @@ export interface CommandMessage<Name extends CommandName = CommandName> {
 }
 
 export type PageMessage =
+  | RequestMessage
   | { kind: 'ready' | 'unloaded' }
   | { kind: 'result'; commandId: number; output: unknown }
   | { kind: 'error'; commandId: number; errorMessage: string };

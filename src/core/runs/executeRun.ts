@@ -8,7 +8,7 @@ import { RunEndedError } from './RunEndedError';
 import type { RunDependencies, RunRequest } from './RunRequest';
 import type { RunScope } from './RunScope';
 import type { StreamingReply } from './RunService';
-import { askQuestion } from './userPrompts';
+import { askQuestion, requestConsent, requestManualControl } from './userPrompts';
 
 /** Takes a stored run through the agent loop to its final state. */
 export async function executeRun(
@@ -62,6 +62,13 @@ function createToolContext(
     signal: controller.signal,
     getConversationFacts: transcript.getFacts,
     addConsentKey: transcript.addConsentKey,
+    markPrivateData: transcript.markPrivateData,
+    listAttachments: () =>
+      transcript.messages.flatMap(({ parts }) =>
+        parts.filter((part) => part.kind === 'attachment'),
+      ),
+    requestConsent: (consent) => requestConsent(scope, consent),
+    requestManualControl: (manualControl) => requestManualControl(scope, manualControl),
     askQuestion: (question) => askQuestion(scope, question),
     acquireBrowser: controller.acquireBrowser,
     async setPage(page) {

@@ -31,7 +31,7 @@ export async function passStepBoundary(scope: RunScope): Promise<boolean> {
   if (pendingInterruption === 'manual_control' && page) {
     await controller.updateRun((run) => ({ ...run, pendingInterruption: null }));
     const host = new URL(page.url).hostname;
-    await requestManualControl(scope, { reason: 'user_request', host, isProtectedHost: false });
+    await requestManualControl(scope, { reason: 'user_request', host });
     return true;
   }
   return false;

@@ -1,7 +1,11 @@
 import type { z } from 'zod';
 import type { Confirmation } from '../approvals/Approval';
-import type { Authorization } from '../approvals/Authorization';
-import type { Media, ResultCard } from '../chats/Message';
+import type {
+  Authorization,
+  ConsentRequest,
+  ManualControlRequest,
+} from '../approvals/Authorization';
+import type { Attachment, Media, ResultCard } from '../chats/Message';
 import type { AvailableModel } from '../models/ModelService';
 import type { Question, Run } from '../runs/Run';
 import type { StepDescription } from '../runs/RunStep';
@@ -47,6 +51,12 @@ export interface ToolContext {
   readonly signal: AbortSignal;
   getConversationFacts(): Promise<ConversationFacts>;
   addConsentKey(consentKey: string): Promise<void>;
+  markPrivateData(): Promise<void>;
+  /** The files that the user attached in this chat, oldest first. */
+  listAttachments(): Attachment[];
+  /** For a need that appears only once a tool has its result. Others are `Authorization`s. */
+  requestConsent(consent: ConsentRequest): Promise<boolean>;
+  requestManualControl(manualControl: ManualControlRequest): Promise<void>;
   askQuestion(question: Question): Promise<string>;
   /** Resolves when this run may use the browser. Until then the run is `queued`. */
   acquireBrowser(): Promise<void>;

@@ -58,7 +58,7 @@ async function authorizeAndExecute<Result extends ToolResult>(
     case 'require_approval':
       // An approval covers the moment of execution, so every other prompt comes before it.
       return authorizeAndExecute(scope, remainingAuthorizations, () =>
-        executeApprovedAction(scope, authorization.approval, execute),
+        executeApprovedAction(scope, authorization, execute),
       );
   }
 }

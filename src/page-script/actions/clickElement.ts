@@ -3,8 +3,11 @@ import { blurFocusedElement, focusElement, runWithFocusEvents } from './focus';
 /** Focusing these opens the phone's own picker. */
 const NATIVE_PICKER_SELECTOR = 'select,[type^=date],[type=time],[type=month],[type=week]';
 
-/** Dispatches the events of a tap. Many widgets open on `pointerdown` or `mousedown`. */
-export function clickElement(element: Element): void {
+/**
+ * Dispatches the events of a tap. Many widgets open on `pointerdown` or `mousedown`. Returns false,
+ * without the `click` event, when `canClick` is false after the page has handled the earlier ones.
+ */
+export function clickElement(element: Element, canClick: () => boolean): boolean {
   const { x, y, width, height } = element.getBoundingClientRect();
   const init: PointerEventInit = {
     bubbles: true,
@@ -28,7 +31,9 @@ export function clickElement(element: Element): void {
   if (!mouseDown.defaultPrevented) moveFocus(element);
   element.dispatchEvent(new PointerEvent('pointerup', init));
   element.dispatchEvent(new MouseEvent('mouseup', init));
+  if (!canClick()) return false;
   runWithFocusEvents(() => element.dispatchEvent(new MouseEvent('click', init)));
+  return true;
 }
 
 /** A suggestion that takes no focus must not close its own list before the click arrives. */

@@ -13,8 +13,11 @@ export function findDefaultButton(form: HTMLFormElement): SubmitButton | undefin
   return elements.filter(isSubmitButton).find((button) => button.form === form);
 }
 
-/** Emulates implicit submission, because a synthetic key event submits nothing. */
-export function pressEnter(element: Element): void {
+/**
+ * Emulates implicit submission, because a synthetic key event submits nothing. Returns false when
+ * `canSubmit` is false after the page has handled the key events.
+ */
+export function pressEnter(element: Element, canSubmit: () => boolean): boolean {
   const init = {
     key: 'Enter',
     code: 'Enter',
@@ -27,9 +30,11 @@ export function pressEnter(element: Element): void {
     element.dispatchEvent(new KeyboardEvent('keydown', init)) &&
     element.dispatchEvent(new KeyboardEvent('keypress', { ...init, charCode: 13 }));
   element.dispatchEvent(new KeyboardEvent('keyup', init));
-  if (!isDefaultAllowed || !(element instanceof HTMLInputElement) || !element.form) return;
+  if (!isDefaultAllowed || !(element instanceof HTMLInputElement) || !element.form) return true;
+  if (!canSubmit()) return false;
 
   const defaultButton = findDefaultButton(element.form);
   if (defaultButton) defaultButton.click();
   else HTMLFormElement.prototype.requestSubmit.call(element.form);
+  return true;
 }

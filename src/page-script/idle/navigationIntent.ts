@@ -16,6 +16,11 @@ export function observeNavigationIntent(): void {
   navigation?.addEventListener('currententrychange', () => (navigationEvent = null));
 }
 
+/** For a navigation that the app's own script starts. */
+export function markNavigationIntent(): void {
+  navigationEvent = new Event('navigate');
+}
+
 /** Returns whether the page asked for another document since the last call. */
 export function takeNavigationIntent(): boolean {
   const isRequested = navigationEvent !== null && !navigationEvent.defaultPrevented;

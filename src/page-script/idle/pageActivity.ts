@@ -1,4 +1,6 @@
 import type { IdleStatus } from '../../core/browser/pageProtocol';
+import { addWindowListener } from '../addWindowListener';
+import { hasRequestInState } from '../requests/requestStates';
 import { ACTION_CONTINUED_EVENT, ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
 import { observeNavigationIntent, takeNavigationIntent } from './navigationIntent';
 
@@ -32,7 +34,7 @@ export function observePageActivity(): void {
   observer.observe(document, OBSERVER_OPTIONS);
   observeNavigationIntent();
   addEventListener('DOMContentLoaded', () => (contentLoadedAt = lastWorkAt = performance.now()));
-  addEventListener(PENDING_COUNT_EVENT, (event) => {
+  addWindowListener(PENDING_COUNT_EVENT, (event) => {
     pendingCount = Number((event as CustomEvent<unknown>).detail);
     lastWorkAt = performance.now();
   });
@@ -63,18 +65,21 @@ export async function waitForPageIdle({ timeoutMs }: { timeoutMs: number }): Pro
 export async function waitForChange({ timeoutMs }: { timeoutMs: number }): Promise<boolean> {
   const startedAt = performance.now();
   isAwaitingEffects = true;
-  return waitUntil(() => lastMutationAt > startedAt, timeoutMs);
+  return waitUntil(() => lastMutationAt > startedAt || hasRequestInState('held'), timeoutMs);
 }
 
 function isPageIdle(): boolean {
   const now = performance.now();
   const isLoaded = document.readyState === 'complete' || now - contentLoadedAt > MAX_LOAD_WAIT_MS;
   const workQuietMs = now - Math.max(lastWorkAt, actionStartedAt);
-  if (!isLoaded || pendingCount > 0 || workQuietMs < QUIET_PERIOD_MS) return false;
+  if (hasRequestInState('undecided') || hasRequestInState('in_flight')) return false;
+  // The work behind a held request cannot finish until the user decides.
+  const hasPendingWork = pendingCount > 0 && !hasRequestInState('held');
+  if (!isLoaded || hasPendingWork || workQuietMs < QUIET_PERIOD_MS) return false;
   return now - lastMutationAt >= QUIET_PERIOD_MS || workQuietMs >= MAX_MUTATION_WAIT_MS;
 }
 
-async function waitUntil(isSatisfied: () => boolean, timeoutMs: number): Promise<boolean> {
+export async function waitUntil(isSatisfied: () => boolean, timeoutMs: number): Promise<boolean> {
   const deadline = performance.now() + timeoutMs;
   while (!isSatisfied()) {
     if (performance.now() >= deadline) return false;

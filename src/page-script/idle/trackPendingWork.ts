@@ -1,3 +1,4 @@
+import { addWindowListener } from '../addWindowListener';
 import { replaceFunction } from '../replaceFunction';
 import { ACTION_CONTINUED_EVENT, ACTION_STARTED_EVENT, PENDING_COUNT_EVENT } from '../worldEvents';
 
@@ -30,8 +31,8 @@ export function trackPendingWork(): void {
     isDocumentLoading = false;
     setCause(0);
   });
-  addEventListener(ACTION_CONTINUED_EVENT, () => setCause(0));
-  addEventListener(ACTION_STARTED_EVENT, () => {
+  addWindowListener(ACTION_CONTINUED_EVENT, () => setCause(0));
+  addWindowListener(ACTION_STARTED_EVENT, () => {
     pendingWork.clear();
     setCause(0);
   });

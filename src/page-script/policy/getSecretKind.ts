@@ -1,5 +1,5 @@
 import type { SecretKind } from '../../core/browser/policy/policyProtocol';
-import { joinAttributes } from '../dom/composedTree';
+import { iterateElements, joinAttributes } from '../dom/composedTree';
 import { isFieldElement } from '../dom/controls';
 import { getControlName, splitIdentifier } from '../dom/getControlName';
 
@@ -8,6 +8,9 @@ const PAYMENT_FIELD =
 const ONE_TIME_CODE_FIELD =
   /\b(one time (code|passcode|password)|otp|totp|2fa|mfa|(verification|authentication|sms|login) code|\d digit code)\b/i;
 const PASSWORD_FIELD = /\b(password|passwd|passcode|passwort|mot de passe|contraseña)\b/i;
+
+/** A shorter value, such as an expiry month, also occurs by chance. */
+const MIN_REDACTED_LENGTH = 3;
 
 /** A field stays secret after "Show password" changes its type. */
 const knownSecretKinds = new WeakMap<Element, SecretKind>();
@@ -25,4 +28,20 @@ export function getSecretKind(element: Element): SecretKind | null {
     knownSecretKinds.set(element, 'sign_in');
   }
   return knownSecretKinds.get(element) ?? null;
+}
+
+/** Replaces the values of the document's secret fields, also in their URL and JSON encodings. */
+export function redactSecretValues(text: string): string {
+  return [...iterateElements(document)]
+    .filter(isFieldElement)
+    .filter((field) => field.value.length >= MIN_REDACTED_LENGTH && getSecretKind(field))
+    .flatMap(({ value }) => [
+      value,
+      value.replace(/\s/g, ''),
+      encodeURIComponent(value),
+      new URLSearchParams({ '': value }).toString().slice(1),
+      JSON.stringify(value).slice(1, -1),
+    ])
+    .filter(Boolean)
+    .reduce((redactedText, secret) => redactedText.replaceAll(secret, 'Hidden'), text);
 }

@@ -28,6 +28,15 @@ export function inspectTarget(input: {
   return { kind: 'inspected', facts, binding: createBinding(target.element, facts) };
 }
 
+/** Returns a check that the form values and the amount of the target are still the current ones. */
+export function watchCommitValues(element: Element): () => boolean {
+  const { label } = readTargetFacts(element, false);
+  const readValues = (): string =>
+    JSON.stringify([listFieldValues(element), readAmountText(element, label)]);
+  const initialValues = readValues();
+  return () => !element.isConnected || readValues() === initialValues;
+}
+
 function readTargetFacts(element: Element, isEnterKey: boolean): TargetFacts {
   const form = findForm(element);
   const isImplicitSubmit = isEnterKey && element instanceof HTMLInputElement && form !== null;
@@ -87,16 +96,19 @@ function getLinkUrl(element: Element): string | null {
 }
 
 /** A secret value contributes only its length, so that it never leaves the page. */
-function createBinding(element: Element, facts: TargetFacts): string {
-  const fieldValues = listFields(findForm(element)).map((field) => [
+function listFieldValues(element: Element): unknown[] {
+  return listFields(findForm(element)).map((field) => [
     field.name,
     getSecretKind(field) ? field.value.length : field.value,
     field.matches(':checked'),
   ]);
+}
+
+function createBinding(element: Element, facts: TargetFacts): string {
   return JSON.stringify([
     location.origin,
     [facts.label, facts.linkUrl, element.getAttribute('value')],
-    [facts.form?.method, facts.form?.actionUrl, fieldValues],
+    [facts.form?.method, facts.form?.actionUrl, listFieldValues(element)],
     facts.amountText,
     facts.summaryRows.filter(({ label }) => !COUNTDOWN_ROW.test(label)),
   ]);

@@ -33,7 +33,9 @@ export function describeControl(element: Element, role: string, region: PageRegi
   if (element instanceof HTMLAnchorElement) item.linkUrl = element.href;
   if (isCalendarDay(element)) item.isCalendarDay = true;
 
-  if (getSecretKind(element)) {
+  const secretKind = getSecretKind(element);
+  if (secretKind) {
+    item.secretKind = secretKind;
     states.push(getFieldValue(element) ? 'secret filled' : 'secret');
   } else if (element instanceof HTMLSelectElement) {
     item.value = getFieldValue(element);

@@ -19,7 +19,7 @@ export function ApprovalFacts({ approval }: { approval: Approval }): ReactElemen
   const { kind, amount, actionLabel, details, fields } = approval;
   const isPageAction = kind !== 'tool' && kind !== 'device';
   const actionRow = isPageAction
-    ? { label: 'Will press', value: `“${actionLabel}”` }
+    ? { label: approval.isHeldRequest ? 'Started by' : 'Will press', value: `“${actionLabel}”` }
     : { label: 'Action', value: actionLabel };
 
   return (

@@ -64,7 +64,9 @@ export function ApprovalSheet({ runId, approval, onClose }: ApprovalSheetProps):
       {approval.screenshotPath ? (
         <PageScreenshot
           path={approval.screenshotPath}
-          label={`The page, with “${approval.actionLabel}” marked`}
+          label={
+            approval.isHeldRequest ? 'The page' : `The page, with “${approval.actionLabel}” marked`
+          }
           centerY={approval.targetCenterY}
         />
       ) : null}

@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useServices } from '../services/useServices';
-import { describeRunStatus, getRunHost } from './describeRun';
+import { describeJob, describeRunStatus, getRunHost } from './describeRun';
 import { formatRunTotals } from './formatRunTotals';
 import { StepTimeline } from './StepTimeline';
 
@@ -32,7 +32,7 @@ export function BrowserRunCard({ run, steps }: { run: Run; steps: RunStep[] }): 
         <View style={styles.heading}>
           <IconTile icon={Globe} />
           <View style={styles.fill}>
-            <Text weight="semibold">{isActive ? 'Browsing' : 'Browsed'}</Text>
+            <Text weight="semibold">{describeJob(run)}</Text>
             <Text variant="caption" color="textSecondary">
               {run.state === 'queued' ? 'Waiting for another job' : host}
             </Text>

@@ -1,6 +1,7 @@
 import { match } from 'ts-pattern';
 import type { ManualControlRequest } from '../../core/approvals/Authorization';
 import type { EndReason, Run, RunState } from '../../core/runs/Run';
+import type { Protection } from '../../core/sites/SiteSession';
 import type { Tone } from '../../ui/theme';
 import { describeStorageFault } from '../services/describeStorageFault';
 
@@ -22,6 +23,26 @@ const STATUSES: Record<RunState, { label: string; tone: Tone }> = {
   failed: { label: 'Not finished', tone: 'danger' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
+
+const PROTECTION_CAUSES: Record<Protection, string> = {
+  bank: 'This is a bank site.',
+  government: 'This is a government site.',
+  marked: 'You marked this site as protected.',
+};
+
+const JOB_TITLES: [RegExp, string][] = [
+  [/\b(book|reserve)\b.*\btable\b/is, 'Booking a table'],
+  [/^\W*(please )?(book|reserve)\b/i, 'Making a booking'],
+  [/^\W*(please )?(buy|order|purchase)\b/i, 'Making a purchase'],
+  [/^\W*(please )?cancel\b/i, 'Making a cancellation'],
+  [/^\W*(please )?compare\b/i, 'Comparing options'],
+  [/^\W*(please )?(find|search|look|check|show)\b/i, 'Looking it up'],
+];
+
+/** Names the job from the verb of the request, which costs no model call. */
+export function describeJob({ goal }: Run): string {
+  return JOB_TITLES.find(([pattern]) => pattern.test(goal))?.[1] ?? 'Working on the web';
+}
 
 export function describeRunStatus(run: Run): { label: string; tone: Tone } {
   if (run.state === 'running' && run.pendingInterruption) {
@@ -97,14 +118,15 @@ export function canContinueRun({ endReason }: Run): boolean {
 
 export function describeManualControl({
   reason,
-  isProtectedHost,
+  protection,
+  hasUnsupportedSignIn,
 }: ManualControlRequest): Explanation & { actionLabel: string } {
   const [title, actionLabel, cause] = match(reason)
     .returnType<[string, string, string]>()
     .with('sign_in', () => [
       'Sign in yourself',
       'Sign in',
-      isProtectedHost ? 'This is a protected site.' : 'This site stays signed in afterwards.',
+      protection ? PROTECTION_CAUSES[protection] : 'This site stays signed in afterwards.',
     ])
     .with('payment_details', () => [
       'Enter your payment details',
@@ -119,6 +141,12 @@ export function describeManualControl({
     .with('captcha', () => ['Show that you’re human', 'Open page', 'This site wants a person.'])
     .with('user_request', () => ['You’re in control', 'Open page', 'Use the page as you like.'])
     .exhaustive();
-  const description = `${cause} The assistant can’t see or type anything until you tap Done.`;
+  const description = [
+    cause,
+    'The assistant can’t see or type anything until you tap Done.',
+    ...(hasUnsupportedSignIn
+      ? ['Google sign-in and passkeys don’t work here, so use a password or an emailed code.']
+      : []),
+  ].join(' ');
   return { title, actionLabel, description };
 }

@@ -32,6 +32,7 @@ test('waits for a navigation that the engine reports late', async () => {
         : { body: '<form action="/next"><button>Go</button></form>' },
   });
   const driver = await openPageDriver({
+    channelName: 'test-channel',
     browser: omitStartedEvents(browser),
     clock: createFakeClock(),
     profileId: crypto.randomUUID(),

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildToolCall } from '../../../dev/model/replyBuilders';
 import { createBrowserTools } from '../../../src/core/browser/createBrowserTools';
-import type { Database } from '../../../src/core/database/Database';
+import type { RunBrowserDependencies } from '../../../src/core/browser/tools/createRunBrowser';
 import { setUpBrowserHarness } from './setUpBrowserHarness';
 
 const { createApp, startPageRun } = setUpBrowserHarness();
@@ -38,7 +38,7 @@ test('shows other text', async () => {
 test('does not offer view_page to a model that reads no images', async () => {
   const { services } = await createApp();
   const model = (await services.models.findModel(null))!;
-  const listTools = createBrowserTools({ ...services, database: {} as Database });
+  const listTools = createBrowserTools({ settings: services.settings } as RunBrowserDependencies);
 
   const tools = await listTools({ ...model, canReadImages: false });
 

@@ -3,6 +3,7 @@ import {
   launchChromiumBrowser,
   type ChromiumBrowser,
 } from '../../../dev/browser/launchChromiumBrowser';
+import { createFakeFileStorage } from '../../../dev/fakes/createFakeFileStorage';
 import { createScriptedProviderFetch } from '../../../dev/model/createScriptedProviderFetch';
 import { createScriptedReply } from '../../../dev/model/createScriptedReply';
 import { readScriptedPage } from '../../../dev/model/readScriptedPage';
@@ -13,9 +14,10 @@ import { startDemoSites, type DemoSites } from '../../../dev/sites/startDemoSite
 import type { Browser } from '../../../src/core/browser/Browser';
 import type { ModelRequest } from '../../../src/core/models/ModelClient';
 import { EMPTY_USER_PROFILE, userProfileSetting } from '../../../src/core/profile/UserProfile';
-import type { RunState } from '../../../src/core/runs/Run';
+import type { Attachment } from '../../../src/core/chats/Message';
+import { isRunActive, type RunState } from '../../../src/core/runs/Run';
 import { connectTestProvider, createTestServices } from '../../support/createTestServices';
-import { waitForRunState } from '../../support/waitForRun';
+import { waitForRun, waitForRunState } from '../../support/waitForRun';
 import { launchWebKitBrowser, type WebKitBrowser } from '../../webkit/launchWebKitBrowser';
 
 export const TEST_PROFILE = {
@@ -39,6 +41,13 @@ export interface NamedAction {
 /** The actions of one `act_on_page` call, or any other tool call. */
 export type Call = NamedAction[] | ReplyPart;
 type Routes = Record<string, (request: SiteRequest) => SiteResponse | Promise<SiteResponse>>;
+
+interface PageRunOptions {
+  /** A URL that the user names, instead of the fixture's. */
+  pageUrl?: string;
+  /** The content of the attachment `ticket.txt`. The user then names the fixture's URL. */
+  attachedText?: string;
+}
 
 function createCallScript(calls: Call[]): Script {
   return ({ messages }) => {
@@ -73,11 +82,13 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
   let sites: DemoSites;
   let browser: ChromiumBrowser | WebKitBrowser;
   let firstRequestIndex = 0;
+  const fileStorage = createFakeFileStorage();
   beforeAll(async () => {
     sites = await startDemoSites();
-    const launchBrowser =
-      process.env.BROWSER_ENGINE === 'webkit' ? launchWebKitBrowser : launchChromiumBrowser;
-    browser = await launchBrowser({ demoSites: sites });
+    browser =
+      process.env.BROWSER_ENGINE === 'webkit'
+        ? await launchWebKitBrowser({ demoSites: sites })
+        : await launchChromiumBrowser({ demoSites: sites, fileStorage });
   });
   beforeEach(() => void (firstRequestIndex = sites.requests.length));
   afterAll(async () => {
@@ -98,6 +109,7 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
     const services = await createTestServices({
       browser: prependScript(browser, preludeScript),
       fetch,
+      fileStorage,
     });
     onTestFinished(() => services.closeServices());
     await connectTestProvider(services);
@@ -105,10 +117,14 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
     return { services, requests };
   }
 
-  async function startRun(app: Awaited<ReturnType<typeof createApp>>, text: string) {
+  async function startRun(
+    app: Awaited<ReturnType<typeof createApp>>,
+    text: string,
+    attachments: Attachment[] = [],
+  ) {
     const { runs, chats } = app.services;
     const chat = await chats.createChat();
-    const sent = await runs.sendMessage(chat.id, { text, attachments: [] });
+    const sent = await runs.sendMessage(chat.id, { text, attachments });
     if (sent.kind !== 'started') throw new Error(`sendMessage returned ${sent.kind}`);
     const { runId } = sent;
     const waitForState = (state: RunState) => waitForRunState(runs, runId, state);
@@ -119,6 +135,7 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
       runId,
       waitForState,
       waitForApproval,
+      waitForEnd: () => waitForRun(runs, runId, (run) => !isRunActive(run)),
       listParts,
       approve: async () => runs.approveAction(runId, (await waitForApproval()).id),
       decline: async () => runs.declineAction(runId, (await waitForApproval()).id),
@@ -136,9 +153,14 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
   }
 
   /** Serves `html`, and starts a run that opens it and then makes `calls`. */
-  async function startPageRun(html: string, calls: Call[] = [], routes: Routes = {}) {
+  async function startPageRun(
+    html: string,
+    calls: Call[] = [],
+    routes: Routes = {},
+    { pageUrl, attachedText }: PageRunOptions = {},
+  ) {
     const body = `<!doctype html><meta name="viewport" content="width=device-width"><title>Fixture</title><body>${html}`;
-    for (const host of ['fixture.example', 'other.example']) {
+    for (const host of ['fixture.example', 'other.example', 'localhost']) {
       sites.registerSite({
         host,
         handleRequest: (request) =>
@@ -148,8 +170,23 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
             : { body: '<title>Result</title><h1>Received</h1>' }),
       });
     }
-    const script = createCallScript([buildToolCall('open_page', { url: PAGE_URL }), ...calls]);
-    return startRun(await createApp(script), 'Do it');
+    const script = createCallScript([
+      buildToolCall('open_page', { url: pageUrl ?? PAGE_URL }),
+      ...calls,
+    ]);
+    const app = await createApp(script);
+    if (attachedText === undefined) return startRun(app, `Do it ${pageUrl ?? ''}`);
+    const bytes = new TextEncoder().encode(attachedText);
+    const file = {
+      id: 'ticket',
+      name: 'ticket.txt',
+      path: 'attachments/ticket.txt',
+      mediaType: 'text/plain',
+    };
+    await app.services.platform.fileStorage.writeBytes(file.path, bytes);
+    return startRun(app, `Do it on ${PAGE_URL}`, [
+      { ...file, sizeBytes: bytes.length, text: attachedText },
+    ]);
   }
 
   return {

@@ -6,6 +6,7 @@ import type {
   ControlItem,
   TextItem,
 } from '../pageProtocol';
+import type { PageError } from './PageError';
 
 export type ContentItem = (TextItem | ControlItem) & { documentId: string };
 
@@ -31,6 +32,9 @@ export interface PageDriver {
   getUrl(): string;
   /** Returns the engine's origin for a document, or null once the document has unloaded. */
   getOrigin(documentId: string): string | null;
+  getMainDocumentId(): string | null;
+  /** Sends the interceptor's current rules to every document that has other ones. */
+  sendInterceptionRules(): void;
   isClosed(): boolean;
   /** True when the latest wait reached its time limit with the page's work unfinished. */
   isBusy(): boolean;
@@ -48,5 +52,6 @@ export interface PageDriver {
    */
   waitForPageIdle(documentId?: string): Promise<boolean>;
   readPage(): Promise<PageContent>;
-  closePage(): Promise<void>;
+  /** Later and unanswered commands throw `error`. */
+  closePage(error?: PageError): Promise<void>;
 }

@@ -3,6 +3,7 @@ export type PageErrorKind =
   | 'update_required'
   | 'load_failed'
   | 'load_timeout'
+  | 'local_network'
   | 'unresponsive'
   | 'unloaded'
   | 'closed';
@@ -12,6 +13,7 @@ const USER_MESSAGES: Record<PageErrorKind, string> = {
   update_required: 'Update Android System WebView to use the browser',
   load_failed: 'The site couldn’t be reached',
   load_timeout: 'The page didn’t load in time',
+  local_network: 'Local addresses open only when you name them',
   unresponsive: 'The page stopped responding',
   unloaded: 'The page changed before this could finish',
   closed: 'The page closed unexpectedly',

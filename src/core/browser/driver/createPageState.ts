@@ -1,6 +1,7 @@
 import type { Clock } from '../../device/Clock';
 import type { BrowserEvent } from '../Browser';
 import type { PageMessage } from '../pageProtocol';
+import type { RequestMessage } from '../requests/requestProtocol';
 import type { CommandChannel } from './createCommandChannel';
 import { PageError } from './PageError';
 
@@ -22,12 +23,21 @@ export interface PageState {
 export interface PageStateStore {
   readonly state: PageState;
   handleEvent(event: BrowserEvent): void;
-  markClosed(reason: string): void;
+  markClosed(error: PageError): void;
   /** Returns false when `isSatisfied` stayed false for `timeoutMs`. */
   waitUntil(isSatisfied: () => boolean, timeoutMs: number): Promise<boolean>;
 }
 
-export function createPageState(clock: Clock, channel: CommandChannel): PageStateStore {
+export interface DocumentListener {
+  onReady(documentId: string, origin: string): void;
+  onRequestMessage(documentId: string, message: RequestMessage): void;
+}
+
+export function createPageState(
+  clock: Clock,
+  channel: CommandChannel,
+  documentListener: DocumentListener,
+): PageStateStore {
   const state: PageState = {
     url: '',
     mainDocumentId: null,
@@ -40,8 +50,8 @@ export function createPageState(clock: Clock, channel: CommandChannel): PageStat
   };
   const listeners = new Set<() => void>();
 
-  function markClosed(reason: string): void {
-    state.closeError ??= new PageError('closed', reason);
+  function markClosed(error: PageError): void {
+    state.closeError ??= error;
     state.isNavigating = false;
     channel.rejectCommands(state.closeError);
     listeners.forEach((listener) => listener());
@@ -51,8 +61,9 @@ export function createPageState(clock: Clock, channel: CommandChannel): PageStat
     state,
     markClosed,
     handleEvent(event) {
-      if (event.kind === 'process_terminated') return markClosed('The web process terminated');
-      if (event.kind === 'message') applyMessage(state, event, channel);
+      if (event.kind === 'process_terminated')
+        return markClosed(new PageError('closed', 'The web process terminated'));
+      if (event.kind === 'message') applyMessage(state, event, channel, documentListener);
       else applyNavigationEvent(state, event);
       listeners.forEach((listener) => listener());
     },
@@ -77,10 +88,14 @@ function applyMessage(
   state: PageState,
   { documentId, origin, isMainFrame, payload }: Extract<BrowserEvent, { kind: 'message' }>,
   channel: CommandChannel,
+  documentListener: DocumentListener,
 ): void {
   // Only the app's own script can reach the isolated world's channel.
   const message = JSON.parse(payload) as PageMessage;
   if ('commandId' in message) return channel.receiveReply(documentId, message);
+  if (message.kind === 'request' || message.kind === 'request_ended') {
+    return documentListener.onRequestMessage(documentId, message);
+  }
 
   const unloadError = new PageError('unloaded', 'The document unloaded before it replied');
   if (message.kind === 'unloaded') {
@@ -90,11 +105,13 @@ function applyMessage(
   }
   state.origins.set(documentId, origin);
   // The blank document of a new session and an engine's error page are not pages.
-  if (!isMainFrame || !origin.startsWith('http')) return;
-  channel.rejectCommands(unloadError);
-  state.mainDocumentId = documentId;
-  state.isNavigating = false;
-  state.loadError = null;
+  if (isMainFrame && origin.startsWith('http')) {
+    channel.rejectCommands(unloadError);
+    state.mainDocumentId = documentId;
+    state.isNavigating = false;
+    state.loadError = null;
+  }
+  documentListener.onReady(documentId, origin);
 }
 
 function applyNavigationEvent(state: PageState, event: BrowserEvent): void {

@@ -1,6 +1,7 @@
 import type { Clock } from '../../device/Clock';
 import type { Browser, BrowserEvent, BrowserSession } from '../Browser';
 import { ISOLATED_WORLD_SCRIPT, MAIN_WORLD_SCRIPT } from '../pageScript.generated';
+import type { InterceptionRules, RequestMessage } from '../requests/requestProtocol';
 import { createCommandChannel, type CommandChannel } from './createCommandChannel';
 import { createPageState, type PageStateStore } from './createPageState';
 import type { PageDriver } from './PageDriver';
@@ -14,10 +15,28 @@ const BACK_START_TIMEOUT_MS = 500;
 
 export type DialogEvent = Extract<BrowserEvent, { kind: 'dialog' }>;
 
+const NO_INTERCEPTION: InterceptionRules = {
+  mode: 'off',
+  permittedFormUrl: null,
+  profilePatterns: [],
+};
+
+export interface RequestInterceptor {
+  getRules(): InterceptionRules;
+  receiveMessage(documentId: string, message: RequestMessage): void;
+}
+
 export interface PageDriverOptions {
   browser: Browser;
   clock: Clock;
   profileId: string;
+  /** A random string. It names the events between the two worlds, so that a page cannot. */
+  channelName: string;
+  shouldKeepSessionCookies?: boolean;
+  /** Without it, only the native navigation policy applies. */
+  interceptor?: RequestInterceptor;
+  /** Called for each document of every frame. */
+  onDocument?(origin: string): void;
   onEvent?(event: BrowserEvent): void;
   /** Returns whether to accept the dialog. Without it, every dialog is dismissed. */
   answerDialog?(dialog: DialogEvent): Promise<boolean>;
@@ -36,23 +55,55 @@ export async function openPageDriver(options: PageDriverOptions): Promise<PageDr
     clock,
     postMessage: (documentId, payload) => session.postMessage(documentId, payload),
   });
-  const store = createPageState(clock, channel);
+  const sendRules = createRulesSender(channel, options.interceptor);
+  const store = createPageState(clock, channel, {
+    onReady(documentId, origin) {
+      sendRules(documentId);
+      if (origin.startsWith('http')) options.onDocument?.(origin);
+    },
+    onRequestMessage: (documentId, message) =>
+      options.interceptor?.receiveMessage(documentId, message),
+  });
   async function resolveDialog(dialog: DialogEvent): Promise<void> {
     await session.resolveDialog(dialog.dialogId, (await options.answerDialog?.(dialog)) ?? false);
   }
   const session: BrowserSession = await browser.createSession({
     profileId,
-    isolatedWorldScript: ISOLATED_WORLD_SCRIPT,
-    mainWorldScript: MAIN_WORLD_SCRIPT,
+    shouldKeepSessionCookies: options.shouldKeepSessionCookies,
+    isolatedWorldScript: bindChannelName(ISOLATED_WORLD_SCRIPT, options.channelName),
+    mainWorldScript: bindChannelName(MAIN_WORLD_SCRIPT, options.channelName),
     onEvent(event) {
       store.handleEvent(event);
       options.onEvent?.(event);
       // An unanswered dialog blocks the page for good.
       if (event.kind === 'dialog')
-        resolveDialog(event).catch((error) => store.markClosed(String(error)));
+        resolveDialog(event).catch((error) =>
+          store.markClosed(new PageError('closed', String(error))),
+        );
     },
   });
-  return createDriver(session, profileId, channel, store);
+  return createDriver(session, profileId, channel, store, sendRules);
+}
+
+function bindChannelName(script: string, channelName: string): string {
+  return `((AGENT_CHANNEL_NAME) => {${script}\n})(${JSON.stringify(channelName)});`;
+}
+
+/** Messages reach a document in order, so its rules apply before the next command. */
+function createRulesSender(
+  channel: CommandChannel,
+  interceptor: RequestInterceptor | undefined,
+): (documentId: string) => void {
+  const sentRulesByDocumentId = new Map<string, string>();
+  return (documentId) => {
+    const rules = interceptor?.getRules() ?? NO_INTERCEPTION;
+    if (sentRulesByDocumentId.get(documentId) === JSON.stringify(rules)) return;
+    sentRulesByDocumentId.set(documentId, JSON.stringify(rules));
+    channel
+      .sendCommand(documentId, 'setInterceptionRules', rules, COMMAND_TIMEOUT_MS)
+      // A frame can unload without notice.
+      .catch(() => sentRulesByDocumentId.delete(documentId));
+  };
 }
 
 function createDriver(
@@ -60,6 +111,7 @@ function createDriver(
   profileId: string,
   channel: CommandChannel,
   store: PageStateStore,
+  sendRules: (documentId: string) => void,
 ): PageDriver {
   const { state } = store;
   let closePromise: Promise<void> | undefined;
@@ -69,6 +121,8 @@ function createDriver(
     profileId,
     getUrl: () => state.url,
     getOrigin: (documentId) => state.origins.get(documentId) ?? null,
+    getMainDocumentId: () => state.mainDocumentId,
+    sendInterceptionRules: () => [...state.origins.keys()].forEach(sendRules),
     isClosed: () => state.closeError !== null,
     isBusy: () => state.isBusy,
     async loadUrl(url) {
@@ -101,8 +155,8 @@ function createDriver(
       if (state.isNavigating) await driver.waitForPageIdle();
       return readPageContent(driver.sendCommand, state.mainDocumentId ?? '');
     },
-    closePage() {
-      store.markClosed('The page was closed');
+    closePage(error = new PageError('closed', 'The page was closed')) {
+      store.markClosed(error);
       return (closePromise ??= session.closeSession());
     },
   };

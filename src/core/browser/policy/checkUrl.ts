@@ -11,13 +11,17 @@ export function checkUrl(text: string, userTexts: string[]): UrlCheck {
   if (!url || !['http:', 'https:'].includes(url.protocol))
     return { kind: 'refused', reason: 'not_web' };
 
-  const writtenHosts = userTexts
-    .flatMap((userText) => userText.split(/\s+/))
-    .map((word) => parseUrl(word.replace(/^[("'<]+|[)"'>.,;!?]+$/g, ''))?.hostname);
-  if (isLocalHost(url.hostname) && !writtenHosts.includes(url.hostname)) {
+  if (isLocalHost(url.hostname) && !listWrittenHosts(userTexts).includes(url.hostname)) {
     return { kind: 'refused', reason: 'local_network' };
   }
   return { kind: 'allowed', url: url.href };
+}
+
+/** Returns the host of each word of `userTexts` that parses as a URL. */
+export function listWrittenHosts(userTexts: string[]): string[] {
+  return userTexts
+    .flatMap((userText) => userText.split(/\s+/))
+    .flatMap((word) => parseUrl(word.replace(/^[("'<]+|[)"'>.,;!?]+$/g, ''))?.hostname || []);
 }
 
 function parseUrl(text: string): URL | null {

@@ -38,7 +38,7 @@ export function classifyAction(action: ActionFacts): ActionClassification {
   if (target.secretKind) return { decision: 'require_manual_control', reason: target.secretKind };
   if (kind === 'type' || kind === 'select') return ALLOW;
 
-  const commitKind = findCommitKind(target);
+  const commitKind = findCommitKind(`${target.label} ${target.accessibleName}`);
   const approval = { decision: 'require_approval', kind: commitKind ?? 'submit' } as const;
   if (action.isMarkedFinal) return approval;
   if (kind === 'click' && target.isField) return ALLOW;
@@ -46,8 +46,7 @@ export function classifyAction(action: ActionFacts): ActionClassification {
   return isAllowlisted(action) ? ALLOW : approval;
 }
 
-function findCommitKind({ label, accessibleName }: TargetFacts): ApprovalRequest['kind'] | null {
-  const text = `${label} ${accessibleName}`;
+export function findCommitKind(text: string): ApprovalRequest['kind'] | null {
   return SUBMIT_KEYWORDS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 

@@ -1,7 +1,7 @@
 import type { ApprovalRequest, DetailRow } from '../../approvals/Approval';
 import { parsePrice } from '../../money/parsePrice';
 import type { UserProfile } from '../../profile/UserProfile';
-import type { FieldFacts, TargetFacts } from './policyProtocol';
+import type { FieldFacts, PageSummary, TargetFacts } from './policyProtocol';
 import { maskProfileValues } from './profilePlaceholders';
 
 const TITLES: Partial<Record<ApprovalRequest['kind'], string>> = {
@@ -15,7 +15,7 @@ const TITLES: Partial<Record<ApprovalRequest['kind'], string>> = {
 /** Builds the approval sheet's content from what the app read. No part of it is model text. */
 export function createApprovalRequest(facts: {
   kind: ApprovalRequest['kind'];
-  target: TargetFacts;
+  target: PageSummary & Pick<TargetFacts, 'label' | 'isSubmit' | 'form'>;
   origin: string;
   profile: UserProfile;
 }): ApprovalRequest {

@@ -1,12 +1,16 @@
 import { PageError } from '../driver/PageError';
+import type { Allowance } from '../requests/createRequestGate';
 import type { ReferencedControl } from '../snapshot/createReferenceTable';
 import { createRefusalResult, type ActionResult } from '../tools/ActionResult';
 import { observeEffects } from '../tools/observeEffects';
 import type { RunBrowser } from '../tools/RunBrowser';
-import { CHOICE_LABEL } from './keywords';
+import { CHOICE_LABEL, LATER_STEP_LABEL } from './keywords';
+import { observeOutcome } from './observeOutcome';
 import type { TargetInspection } from './policyProtocol';
-import { readConfirmationText } from './readConfirmationText';
-import { saveScreenshot } from './saveScreenshot';
+
+/** How long an approval stays open for a page that has sent nothing by the time it is idle. */
+const DELAYED_REQUEST_TIMEOUT_MS = 2500;
+const MAX_EXTRA_IDLE_WAIT_COUNT = 3;
 
 export interface Press {
   kind: 'click' | 'enter';
@@ -14,72 +18,61 @@ export interface Press {
   inspection: TargetInspection;
 }
 
-/** Presses the target if it is as inspected. Its form's POST is permitted until the page is idle. */
-export async function executePress(runBrowser: RunBrowser, press: Press): Promise<ActionResult> {
-  const { kind, control, inspection } = press;
+/** Presses a harmless target if it is as inspected. */
+export function executePress(runBrowser: RunBrowser, press: Press): Promise<ActionResult> {
+  const isLaterStep = LATER_STEP_LABEL.test(press.inspection.facts.label);
+  return pressTarget(runBrowser, press, isLaterStep ? 'later_step' : 'harmless');
+}
+
+/** The approval covers the press's requests and automatic form redirects until the page is idle. */
+export function executeApprovedPress(runBrowser: RunBrowser, press: Press): Promise<ActionResult> {
+  return observeOutcome(runBrowser, () => pressTarget(runBrowser, press, 'approved'));
+}
+
+async function pressTarget(
+  runBrowser: RunBrowser,
+  { kind, control, inspection }: Press,
+  level: Allowance['level'],
+): Promise<ActionResult> {
   const { documentId, elementId } = control;
   const { facts, binding } = inspection;
   const driver = runBrowser.getDriver();
   if (driver.getOrigin(documentId) === null) return createRefusalResult({ reason: 'stale' });
 
+  const isApproved = level === 'approved';
   // An approved script button may submit its form too.
-  const canSubmit = facts.isSubmit || runBrowser.state.isActionApproved;
-  if (canSubmit && facts.form?.method === 'POST') {
-    await driver.session.allowNavigationOnce(facts.form.actionUrl, 'POST');
-  }
-  try {
-    return await observeEffects(runBrowser, async () => {
-      const input = { kind, elementId, binding };
+  const form = facts.isSubmit || isApproved ? facts.form : null;
+  if (form?.method === 'POST') await driver.session.allowNavigationOnce(form.actionUrl, 'POST');
+  return runBrowser.withAllowance({ level, formUrl: form?.actionUrl }, () =>
+    observeEffects(runBrowser, async () => {
+      const input = { kind, elementId, binding, isApproved };
       const outcome = await driver.sendCommand('performBoundAction', input, { documentId });
-      if (outcome.kind === 'refused') return outcome;
+      // A page that acts on `mousedown` may have sent its request before the click was refused.
+      const hasSentRequest = isApproved && runBrowser.requests.getCommitReport().hasSentRequest;
+      if (outcome.kind === 'refused' && !hasSentRequest) return outcome;
       if (facts.isField || facts.isSubmit || CHOICE_LABEL.test(facts.label)) {
         runBrowser.state.hasEnteredData = true;
       }
       await driver.waitForPageIdle(documentId);
+      if (isApproved) await waitForCommit(runBrowser, documentId);
       return undefined;
-    });
-  } finally {
-    if (!driver.isClosed()) await driver.session.setNavigationPolicy('get_only');
-  }
+    }),
+  );
 }
 
-/** The outcome is `executed` only when the page showed something new afterwards. */
-export async function executeApprovedPress(
-  runBrowser: RunBrowser,
-  press: Press,
-): Promise<ActionResult> {
-  const { state } = runBrowser;
+/** A page may delay its request with a timer, and a payment may outlast one wait for idle. */
+async function waitForCommit(runBrowser: RunBrowser, documentId: string): Promise<void> {
+  const { requests } = runBrowser;
   const driver = runBrowser.getDriver();
-  const before = await driver.readPage();
-  state.isActionApproved = true;
-  state.hasBlockedNavigation = false;
-  try {
-    const result = await executePress(runBrowser, press);
-    if (result.isRefused) return { ...result, approvalOutcome: { kind: 'invalidated' } };
-
-    const after = await driver.readPage();
-    if (state.hasBlockedNavigation || JSON.stringify(before) === JSON.stringify(after)) {
-      return createUnknownOutcome('The page showed no confirmation');
-    }
-    const text = readConfirmationText(before, after);
-    if (text === null) return { ...result, isLast: true, approvalOutcome: { kind: 'executed' } };
-    // The confirmation has been read, so a failed screenshot must not make the outcome unknown.
-    const screenshotPath = (await saveScreenshot(runBrowser).catch(() => null))?.screenshotPath;
-    const confirmation = { text, ...(screenshotPath && { screenshotPath }) };
-    return { ...result, isLast: true, approvalOutcome: { kind: 'executed', confirmation } };
-  } catch (error) {
-    if (error instanceof PageError) return createUnknownOutcome(error.userMessage);
-    throw error;
-  } finally {
-    state.isActionApproved = false;
+  if (!requests.getCommitReport().hasSentRequest && driver.getOrigin(documentId) !== null) {
+    const input = { timeoutMs: DELAYED_REQUEST_TIMEOUT_MS };
+    await driver.sendCommand('waitForRequest', input, { documentId }).catch((error: unknown) => {
+      if (!(error instanceof PageError && error.kind === 'unloaded')) throw error;
+    });
+    await driver.waitForPageIdle(documentId);
   }
-}
-
-function createUnknownOutcome(summary: string): ActionResult {
-  return {
-    text: `The outcome is unknown. ${summary}. Do not repeat the action; tell the user to check the site.`,
-    summary,
-    isError: true,
-    approvalOutcome: { kind: 'outcome_unknown' },
-  };
+  for (let waitCount = 0; waitCount < MAX_EXTRA_IDLE_WAIT_COUNT; waitCount++) {
+    if (!driver.isBusy() || !requests.getCommitReport().hasUnansweredRequest) return;
+    await driver.waitForPageIdle(documentId);
+  }
 }

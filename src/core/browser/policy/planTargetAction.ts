@@ -1,3 +1,4 @@
+import type { DetailRow } from '../../approvals/Approval';
 import type { Authorization, ManualControlRequest } from '../../approvals/Authorization';
 import type { ToolAction } from '../../tools/Tool';
 import { getSiteDomain } from '../getSiteDomain';
@@ -8,20 +9,24 @@ import { executeFill } from '../tools/executeFill';
 import { observeEffects } from '../tools/observeEffects';
 import { refuseRenamedTarget } from '../tools/refuseRenamedTarget';
 import type { RunBrowser } from '../tools/RunBrowser';
-import { checkUrl } from './checkUrl';
+import { authorizeApproval } from './authorizeApproval';
+import { authorizeDisclosure } from './authorizeDisclosure';
 import { classifyAction, type ActionFacts } from './classifyAction';
 import { createApprovalRequest } from './createApprovalRequest';
 import { executeApprovedPress, executePress } from './executePress';
 import type { TargetInspection } from './policyProtocol';
 import { authorizeProfileUse } from './profileConsent';
-import { substitutePlaceholders } from './profilePlaceholders';
-import { saveScreenshot } from './saveScreenshot';
+import { removePlaceholders, substitutePlaceholders } from './profilePlaceholders';
+import { describeHandOver, listProtectedDocuments } from './guardProtectedPage';
+import { isSignInField } from './pageSigns';
 
 export interface TargetAction {
   kind: ActionFacts['kind'];
   control: ReferencedControl;
   value: string;
   isMarkedFinal: boolean;
+  /** Further facts for the approval sheet. */
+  details?: DetailRow[];
 }
 
 type Plan = ToolAction<ActionResult>;
@@ -34,8 +39,12 @@ export async function planTargetAction(
   const { kind, control, isMarkedFinal } = action;
   const { documentId, elementId } = control;
   const driver = runBrowser.getDriver();
-  const origin = driver.getOrigin(documentId);
-  if (origin === null) return planFailure(action, createRefusalResult({ reason: 'stale' }));
+  if (driver.getOrigin(documentId) === null)
+    return planFailure(action, createRefusalResult({ reason: 'stale' }));
+
+  if (await isProtectedSignIn(runBrowser, control)) {
+    return planManualControl(runBrowser, control, 'sign_in');
+  }
 
   const input = { elementId, isEnterKey: kind === 'enter' };
   const inspection = await driver.sendCommand('inspectTarget', input, { documentId });
@@ -45,13 +54,13 @@ export async function planTargetAction(
     kind === 'click' && refuseRenamedTarget(runBrowser, control, inspection.facts.accessibleName);
   if (refusal) return planFailure(action, refusal);
 
-  // A sandboxed or `srcdoc` frame has no origin of its own.
-  const siteOrigin = origin.startsWith('http') ? origin : driver.getUrl();
+  const siteOrigin = runBrowser.getSiteOrigin(documentId);
   const target = inspection.facts;
+  runBrowser.state.lastTargetLabel = target.isField ? target.accessibleName : target.label;
   const { hasEnteredData } = runBrowser.state;
   const classification = classifyAction({ kind, target, hasEnteredData, isMarkedFinal });
   if (classification.decision === 'require_manual_control') {
-    return planManualControl(runBrowser, classification.reason);
+    return planManualControl(runBrowser, control, classification.reason);
   }
   if (kind === 'type' || kind === 'select') return planFill(runBrowser, action, kind, siteOrigin);
 
@@ -63,32 +72,59 @@ export async function planTargetAction(
     return { step, authorizations: [], execute };
   }
   const profile = await runBrowser.getProfile();
-  const approval = {
-    ...createApprovalRequest({ kind: classification.kind, target, origin: siteOrigin, profile }),
-    ...(await saveScreenshot(runBrowser, control)),
-  };
+  const request = createApprovalRequest({
+    kind: classification.kind,
+    target,
+    origin: siteOrigin,
+    profile,
+  });
+  const approval = { ...request, details: [...(action.details ?? []), ...request.details] };
   return {
     step,
-    authorizations: [{ decision: 'require_approval', approval }],
+    authorizations: [await authorizeApproval(runBrowser, approval, control)],
     execute: () => executeApprovedPress(runBrowser, press),
   };
 }
 
-export function planManualControl(
+/** Without `reason`, it follows from the first empty secret field of the page. */
+export async function planManualControl(
   runBrowser: RunBrowser,
-  reason: ManualControlRequest['reason'],
-): Plan {
-  const { host } = new URL(runBrowser.getDriver().getUrl());
-  const manualControl = { reason, host, isProtectedHost: false };
+  control?: ReferencedControl,
+  reason?: ManualControlRequest['reason'],
+): Promise<Plan> {
+  const content = await runBrowser.readPage();
+  const emptySecretKind = content.items
+    .flatMap((item) => (item.kind === 'control' && item.states.includes('secret') ? item : []))
+    .at(0)?.secretKind;
+  const origin = runBrowser.getSiteOrigin(control?.documentId ?? content.documentId);
+  const manualControl = describeHandOver(
+    content,
+    reason ?? emptySecretKind ?? 'user_request',
+    origin,
+    await runBrowser.sites.getProtection(origin),
+  );
   return {
     step: describeStep('wait', 'Handed the page to you', 'Waiting for you on the page'),
     authorizations: [{ decision: 'require_manual_control', manualControl }],
     async execute() {
-      await runBrowser.getDriver().waitForPageIdle();
       const text = 'The user operated the page and handed it back.';
-      return { text, summary: 'You handed it back', isLast: true, hasPrivateData: true };
+      return { text, summary: 'You handed it back', isLast: true };
     },
   };
+}
+
+/** On a protected host, the agent touches no field of a document that has a sign-in form. */
+async function isProtectedSignIn(
+  runBrowser: RunBrowser,
+  { documentId, isField }: ReferencedControl,
+): Promise<boolean> {
+  if (!isField) return false;
+  const content = runBrowser.state.content ?? (await runBrowser.readPage());
+  const isInDocument = (item: { documentId: string }): boolean => item.documentId === documentId;
+  return (
+    content.items.filter(isInDocument).some(isSignInField) &&
+    (await listProtectedDocuments(runBrowser, content)).some(isInDocument)
+  );
 }
 
 async function planFill(
@@ -105,15 +141,21 @@ async function planFill(
   }
   const { control } = action;
   const usesProfile = substitution.fields.length > 0;
-  const authorizations: Authorization[] = usesProfile
-    ? [await authorizeProfileUse(runBrowser.settings, profile, origin)]
-    : [];
+  const authorizations: Authorization[] = [];
+  if (usesProfile)
+    authorizations.push(await authorizeProfileUse(runBrowser.sites, profile, origin));
+  if (kind === 'type' && removePlaceholders(action.value).trim()) {
+    const content = { label: 'Text', value: action.value } as const;
+    authorizations.push(await authorizeDisclosure(runBrowser.context, origin, content));
+  }
   return {
     step: describeFillStep(kind, control.name, action.value),
     authorizations,
     async execute() {
       if (usesProfile) await runBrowser.recordProfileUse(origin);
-      return executeFill(runBrowser, { kind, control, value: substitution.text });
+      return runBrowser.withAllowance({ level: 'harmless' }, () =>
+        executeFill(runBrowser, { kind, control, value: substitution.text }),
+      );
     },
   };
 }
@@ -133,10 +175,5 @@ async function followLinkToOtherSite(
 ): Promise<ActionResult | null> {
   const currentUrl = runBrowser.getDriver().getUrl();
   if (linkUrl === null || getSiteDomain(linkUrl) === getSiteDomain(currentUrl)) return null;
-  const { userTexts } = await runBrowser.context.getConversationFacts();
-  if (checkUrl(linkUrl, userTexts).kind === 'refused') {
-    const text = 'Not done: the link leads to a local address that the user did not name.';
-    return { text, summary: 'The link leads to your local network', isError: true };
-  }
   return observeEffects(runBrowser, async () => void (await runBrowser.openUrl(linkUrl)));
 }

@@ -53,14 +53,26 @@ export interface TargetInspection {
   binding: string;
 }
 
+export interface UploadedFile {
+  name: string;
+  mediaType: string;
+  base64: string;
+}
+
+export type PageSummary = Pick<TargetFacts, 'amountText' | 'headingText' | 'summaryRows'>;
+
 export interface PolicyCommands {
+  /** Reads what the page shows around the target of the latest action. */
+  readPageSummary: { input: null; output: PageSummary };
+  hasFileInput: { input: { elementId: number }; output: boolean };
+  attachFile: { input: { elementId: number; file: UploadedFile }; output: ActionOutcome };
   inspectTarget: {
     input: { elementId: number; isEnterKey: boolean };
     output: TargetInspection | ActionRefusal;
   };
   /** Compares `binding` and acts in one task, so that no page script can run in between. */
   performBoundAction: {
-    input: { kind: 'click' | 'enter'; elementId: number; binding: string };
+    input: { kind: 'click' | 'enter'; elementId: number; binding: string; isApproved: boolean };
     output: ActionOutcome;
   };
   /**

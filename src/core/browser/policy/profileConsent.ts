@@ -1,44 +1,42 @@
-import { z } from 'zod';
+import type { DetailRow } from '../../approvals/Approval';
 import type { Authorization } from '../../approvals/Authorization';
 import type { UserProfile } from '../../profile/UserProfile';
-import type { Setting, SettingsService } from '../../settings/SettingsService';
+import type { SiteService } from '../../sites/SiteService';
 import { getSiteDomain } from '../getSiteDomain';
-import { getProfileValue, listSetFields, PROFILE_FIELD_LABELS } from './profilePlaceholders';
+import { getProfileValue, type ProfileField } from './profilePlaceholders';
 
-/** The registrable domains on which the agent may type the user's details. */
-export const profileConsentSetting: Setting<string[]> = {
-  key: 'profileConsentDomains',
-  schema: z.array(z.string()),
-  defaultValue: [],
+const CONSENT_ROWS: Record<string, ProfileField[]> = {
+  Name: ['fullName'],
+  Email: ['email'],
+  Phone: ['phone'],
+  Address: ['street', 'city', 'region', 'postalCode', 'country'],
 };
-
-export async function hasProfileConsent(settings: SettingsService, url: string): Promise<boolean> {
-  return (await settings.getSetting(profileConsentSetting)).includes(getSiteDomain(url));
-}
 
 /** The consent covers the whole profile, so the prompt lists all of it. */
 export async function authorizeProfileUse(
-  settings: SettingsService,
+  sites: SiteService,
   profile: UserProfile,
   origin: string,
 ): Promise<Authorization> {
-  if (await hasProfileConsent(settings, origin)) return { decision: 'allow' };
-  const domain = getSiteDomain(origin);
+  if ((await sites.findSite(origin))?.hasProfileConsent) return { decision: 'allow' };
   return {
     decision: 'require_consent',
     consent: {
-      title: `Use your details on ${domain}?`,
+      title: `Use your details on ${getSiteDomain(origin)}?`,
       description:
         'Only what its forms ask for is filled in. The AI model doesn’t see your details.',
-      details: listSetFields(profile)
-        .filter((field) => field !== 'firstName' && field !== 'lastName')
-        .map((field) => ({
-          label: PROFILE_FIELD_LABELS[field],
-          value: getProfileValue(profile, field),
-        })),
+      details: describeProfile(profile),
       confirmLabel: 'Use my details',
     },
-    onGranted: () =>
-      settings.updateSetting(profileConsentSetting, (domains) => [...domains, domain]),
+    onGranted: () => sites.updateSite(origin, { hasProfileConsent: true }),
   };
+}
+
+function describeProfile(profile: UserProfile): DetailRow[] {
+  return Object.entries(CONSENT_ROWS)
+    .map(([label, fields]) => ({
+      label,
+      value: fields.flatMap((field) => getProfileValue(profile, field) || []).join(', '),
+    }))
+    .filter(({ value }) => value);
 }

@@ -31,6 +31,10 @@ export function listSetFields(profile: UserProfile): ProfileField[] {
   return fields.filter((field) => getProfileValue(profile, field) !== '');
 }
 
+export function removePlaceholders(text: string): string {
+  return text.replace(PLACEHOLDER, '');
+}
+
 export type Substitution =
   | { kind: 'substituted'; text: string; fields: ProfileField[] }
   | { kind: 'missing_field'; fieldName: string };

@@ -1,23 +1,27 @@
 import { toUint8Array } from 'js-base64';
-import type { ApprovalRequest } from '../../approvals/Approval';
+import type { ApprovalScreenshot } from '../../approvals/Approval';
 import type { RunBrowser } from '../tools/RunBrowser';
 import type { ReferencedControl } from '../snapshot/createReferenceTable';
+import { CARD_NUMBER } from './maskSecrets';
 
 /**
- * Stores the viewport with `target` marked, and with secret fields and matches of `privatePatterns`
+ * Stores the viewport with `target` marked, and with secret fields, card numbers and matches of `privatePatterns`
  * hidden. Empty when none was taken.
  */
 export async function saveScreenshot(
   runBrowser: RunBrowser,
   target?: ReferencedControl,
   privatePatterns: RegExp[] = [],
-): Promise<Pick<ApprovalRequest, 'screenshotPath' | 'targetCenterY'>> {
+): Promise<ApprovalScreenshot> {
   const { platform, context } = runBrowser;
   const driver = runBrowser.getDriver();
   const page = await driver.readPage();
   const documentIds = new Set([page.documentId, ...page.items.map((item) => item.documentId)]);
   const liveDocumentIds = [...documentIds].filter((documentId) => driver.getOrigin(documentId));
-  const patterns = privatePatterns.map(({ source, flags }) => ({ source, flags }));
+  const patterns = [CARD_NUMBER, ...privatePatterns].map(({ source, flags }) => ({
+    source,
+    flags,
+  }));
   try {
     const [centerY] = await Promise.all(
       liveDocumentIds.map((documentId) => {

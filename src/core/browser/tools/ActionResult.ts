@@ -33,6 +33,10 @@ const REFUSALS: Record<RefusalReason, { text: string; summary: string }> = {
     text: 'the form or amount changed before the click, and nothing was sent',
     summary: 'The page changed, so nothing was sent',
   },
+  aborted: {
+    text: 'the page gave up its request before the approval, and nothing was sent; repeat the click with final: true',
+    summary: 'The page gave up waiting, so nothing was sent',
+  },
   invalid_form: {
     text: 'the form has empty or invalid fields',
     summary: 'The form isn’t complete',

@@ -1,6 +1,9 @@
 import type { UserProfile } from '../../profile/UserProfile';
 import type { Platform } from '../../services/Platform';
-import type { SettingsService } from '../../settings/SettingsService';
+import type { DetailRow } from '../../approvals/Approval';
+import type { FileService } from '../../files/FileService';
+import type { SiteService } from '../../sites/SiteService';
+import type { Allowance, RequestGate } from '../requests/createRequestGate';
 import type { ToolContext } from '../../tools/Tool';
 import type { PageContent, PageDriver } from '../driver/PageDriver';
 import type { SnapshotWriter } from '../snapshot/createSnapshotWriter';
@@ -16,6 +19,18 @@ export interface RunBrowserState {
   visitedUrls: string[];
   /** The control whose click was last refused because its name had changed. */
   renamedElementKey: string | null;
+  /** The URLs that a search returned. The model did not compose them. */
+  searchResultUrls: Set<string>;
+  /** The URL whose site owns the open page's profile. */
+  profileUrl: string;
+  usedProfileIds: Set<string>;
+  /** The protected sites whose sign-in form the user has already been given. */
+  handedOverDomains: Set<string>;
+  /** The label of the control that the agent last operated. */
+  lastTargetLabel: string;
+  /** Set when a `confirm()`, a synchronous request or a POST could not wait and was refused. */
+  refusedInterruption: { details: DetailRow[] } | null;
+  hasUserOperatedPage: boolean;
   hasEnteredData: boolean;
   hasBlockedNavigation: boolean;
   /** True from an approved click until the page is idle. */
@@ -27,16 +42,29 @@ export interface RunBrowserState {
 export interface RunBrowser {
   readonly downloads: DownloadCollector;
   readonly platform: Platform;
-  readonly settings: SettingsService;
+  readonly files: FileService;
+  readonly sites: SiteService;
+  readonly requests: RequestGate;
   readonly context: ToolContext;
   readonly snapshots: SnapshotWriter;
   readonly state: RunBrowserState;
   /** Throws when no page is open. */
-  getDriver(): PageDriver;
+  getDriver: () => PageDriver;
+  /** A sandboxed or `srcdoc` frame has no origin of its own, so it gets the page's. */
+  getSiteOrigin(documentId: string): string;
   /** Loads `url` in its site's profile, replacing the session when that differs. */
   openUrl(url: string): Promise<void>;
+  /** Closes the page, which discards its held requests and timers, and loads its URL again. */
+  reopenPage(): Promise<void>;
   readPage(): Promise<PageContent>;
-  getProfile(): Promise<UserProfile>;
+  /** Returns the latest reading, after the prompts that a protected host needs. */
+  readPageForModel(): Promise<PageContent>;
+  /** Performs an action on the page, with its state-changing requests intercepted. */
+  withAllowance<Result>(
+    allowance: Allowance,
+    performAction: () => Promise<Result>,
+  ): Promise<Result>;
+  getProfile: () => Promise<UserProfile>;
   recordProfileUse(origin: string): Promise<void>;
   /** Returns patterns for the profile values that the model must not see on the open page. */
   listPrivatePatterns(): Promise<RegExp[]>;

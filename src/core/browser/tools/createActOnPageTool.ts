@@ -1,17 +1,25 @@
 import { z } from 'zod';
-import type { ExecuteAction, MultiActionTool, ToolContext, ToolResult } from '../../tools/Tool';
+import { ActionRefusedError } from '../../tools/ActionRefusedError';
+import type {
+  ExecuteAction,
+  MultiActionTool,
+  ToolAction,
+  ToolContext,
+  ToolResult,
+} from '../../tools/Tool';
 import type { ProfileField } from '../policy/profilePlaceholders';
+import { planHeldRequest } from '../requests/planHeldRequest';
 import { NO_CHANGES_TEXT } from '../snapshot/createSnapshotWriter';
 import { catchPageError, type ActionResult } from './ActionResult';
 import { actionInputSchema, planAction, type ActionInput } from './planAction';
-import type { RunBrowser } from './RunBrowser';
+import type { RunBrowser, RunBrowserState } from './RunBrowser';
 
 const MAX_ACTION_COUNT = 20;
 
 const inputSchema = z.object({ actions: z.array(actionInputSchema).min(1).max(MAX_ACTION_COUNT) });
 
 const DESCRIPTION = `Do actions in order on the open page and get what changed. Stops early at an error or a new page.
-click ref | type ref value (replaces the text) | select ref value (option text) | enter ref (Enter key) | scroll (loads more; optional ref, value "up") | wait (for a slow page) | back | hand_over (the user does a sign-in, card, code or CAPTCHA).
+click ref | type ref value (replaces the text) | select ref value (option text) | enter ref (Enter key) | upload ref value (file name) | scroll (loads more; optional ref, value "up") | wait (for a slow page) | back | hand_over (the user does a sign-in, card, code or CAPTCHA).
 Set final on a click that pays, books, sends or deletes.`;
 
 export function createActOnPageTool(
@@ -32,26 +40,88 @@ export function createActOnPageTool(
       const results: ActionResult[] = [];
       // The page may have changed while the model was writing.
       runBrowser.state.content = null;
-      for (const action of actions) {
-        const result: ActionResult = await catchPageError(() =>
-          executeOneAction(runBrowser, action, executeAction),
-        );
-        results.push(result);
-        if (result.isError || result.isLast) break;
+      try {
+        for (const action of actions) {
+          const result: ActionResult = await catchPageError(() =>
+            executeOneAction(runBrowser, action, executeAction),
+          );
+          results.push(result);
+          if (result.isError || result.isLast) break;
+        }
+        return await reportResults(runBrowser, results, actions.length);
+      } catch (error) {
+        if (!(error instanceof ActionRefusedError) || results.length === 0) throw error;
+        throw new ActionRefusedError([...listStatusLines(results), error.message].join('\n'));
       }
-      return reportResults(runBrowser, results, actions.length);
     },
   };
 }
 
+/**
+ * 1. A request that the page started since the last action is resolved instead of the action.
+ * 2. A press that met something which cannot wait, such as `confirm()`, is repeated under approval.
+ * 3. The requests that the action started and that were held are resolved.
+ */
 async function executeOneAction(
   runBrowser: RunBrowser,
   action: ActionInput,
   executeAction: ExecuteAction,
 ): Promise<ActionResult> {
-  const plan = await planAction(runBrowser, action);
-  if (!plan) return { text: `Not done: no snapshot has ref ${action.ref}.`, isError: true };
-  return executeAction({ ...plan, execute: () => catchPageError(plan.execute) });
+  const { state } = runBrowser;
+  const executePlan = async (plan: ToolAction<ActionResult> | null): Promise<ActionResult> =>
+    plan
+      ? executeAction({ ...plan, execute: () => catchPageError(plan.execute) })
+      : { text: `Not done: no snapshot has ref ${action.ref}.`, isError: true };
+
+  const earlierResult = await resolveHeldRequests(runBrowser, executePlan);
+  if (earlierResult) {
+    const text = `Skipped, because an earlier action's request came first. ${earlierResult.text}`;
+    return { ...earlierResult, text };
+  }
+  takeRefusedInterruption(state);
+  let result = await executePlan(await planAction(runBrowser, action));
+  const interruption = takeRefusedInterruption(state);
+  const isPress = action.action === 'click' || action.action === 'enter';
+  if (interruption && isPress && !result.approvalOutcome && !hasHeldRequest(runBrowser)) {
+    state.notices = [];
+    const finalAction = { ...action, final: true };
+    result = await executePlan(await planAction(runBrowser, finalAction, interruption.details));
+  }
+  return (await resolveHeldRequests(runBrowser, executePlan)) ?? result;
+}
+
+function takeRefusedInterruption(state: RunBrowserState): RunBrowserState['refusedInterruption'] {
+  const interruption = state.refusedInterruption;
+  state.refusedInterruption = null;
+  return interruption;
+}
+
+function hasHeldRequest({ requests }: RunBrowser): boolean {
+  return requests.listHeldRequests().length > 0;
+}
+
+/** Asks about each held request. Returns the last result, or null when none was held. */
+async function resolveHeldRequests(
+  runBrowser: RunBrowser,
+  executePlan: (plan: ToolAction<ActionResult>) => Promise<ActionResult>,
+): Promise<ActionResult | null> {
+  let result: ActionResult | null = null;
+  for (;;) {
+    const [request] = runBrowser.requests.listHeldRequests();
+    if (!request || result?.isError) return result;
+    try {
+      result = await executePlan(await planHeldRequest(runBrowser, request));
+    } catch (error) {
+      if (!(error instanceof ActionRefusedError)) throw error;
+      // The run continues, so the page must lose the request and its means to retry it.
+      await runBrowser.reopenPage();
+      throw new ActionRefusedError(`The page was reloaded. ${error.message}`);
+    }
+  }
+}
+
+function listStatusLines(results: ActionResult[]): string[] {
+  return results.map(({ text }, index) => `${index + 1}. ${text}`);
 }
 
 async function reportResults(
@@ -59,14 +129,13 @@ async function reportResults(
   results: ActionResult[],
   actionCount: number,
 ): Promise<ToolResult> {
-  const statusLines = results.map(({ text }, index) => `${index + 1}. ${text}`);
+  const statusLines = listStatusLines(results);
   const skippedCount = actionCount - results.length;
   if (skippedCount > 0) statusLines.push(`Skipped the last ${skippedCount} of the actions.`);
 
   const changes = await catchPageError(async () => {
-    const currentContent = results.at(-1)?.isError ? null : runBrowser.state.content;
-    const content = currentContent ?? (await runBrowser.readPage());
-    return { text: runBrowser.snapshots.writeChanges(content) };
+    if (results.at(-1)?.isError) runBrowser.state.content = null;
+    return { text: runBrowser.snapshots.writeChanges(await runBrowser.readPageForModel()) };
   });
   const pageText = [...results.flatMap(({ pageDetail }) => pageDetail || []), changes.text];
   return {
@@ -74,6 +143,5 @@ async function reportResults(
     isError: results.some(({ isError }) => isError),
     hasNoEffect:
       changes.text === NO_CHANGES_TEXT && results.every(({ hasNoEffect }) => hasNoEffect),
-    hasPrivateData: results.some(({ hasPrivateData }) => hasPrivateData),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { SingleActionTool, ToolContext, ToolResult } from '../../tools/Tool';
+import { authorizeDisclosure } from '../policy/authorizeDisclosure';
 import { checkUrl } from '../policy/checkUrl';
 import { catchPageError } from './ActionResult';
 import { describeStep, quotePageTitle } from './describeStep';
@@ -27,13 +28,22 @@ export function createOpenPageTool(
       const host = url.replace(/^\w+:\/\/(www\.)?/, '').split(/[/?#]/)[0] || 'a page';
       return describeStep('open', `Opened ${host}`, `Opening ${host}`);
     },
+    async getAuthorizations({ url }, context) {
+      const check = checkUrl(url, (await context.getConversationFacts()).userTexts);
+      if (check.kind === 'refused') return [];
+      const { searchResultUrls, visitedUrls } = getRunBrowser(context).state;
+      if (searchResultUrls.has(check.url) || visitedUrls.includes(check.url)) return [];
+      return [
+        await authorizeDisclosure(context, check.url, { label: 'Address', value: check.url }),
+      ];
+    },
     async execute({ url }, context) {
       const check = checkUrl(url, (await context.getConversationFacts()).userTexts);
       if (check.kind === 'refused') return { ...REFUSALS[check.reason], isError: true };
       const runBrowser = getRunBrowser(context);
       return catchPageError(async () => {
         await runBrowser.openUrl(check.url);
-        const content = await runBrowser.readPage();
+        const content = await runBrowser.readPageForModel();
         const text = await runBrowser.formatForModel(runBrowser.snapshots.writeSnapshot(content));
         return { text, summary: `Showing ${quotePageTitle(content.title)}` };
       });

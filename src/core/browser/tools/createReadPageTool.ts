@@ -25,7 +25,11 @@ export function createReadPageTool(
     execute: (options, context) =>
       catchPageError(async () => {
         const runBrowser = getRunBrowser(context);
-        const excerpt = runBrowser.snapshots.writeExcerpt(await runBrowser.readPage(), options);
+        await runBrowser.readPage();
+        const excerpt = runBrowser.snapshots.writeExcerpt(
+          await runBrowser.readPageForModel(),
+          options,
+        );
         return { text: await runBrowser.formatForModel(excerpt) };
       }),
   };

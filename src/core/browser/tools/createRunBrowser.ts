@@ -1,30 +1,32 @@
 import type { AuditLog } from '../../audit/AuditLog';
 import { userProfileSetting } from '../../profile/UserProfile';
-import type { Platform } from '../../services/Platform';
 import type { SettingsService } from '../../settings/SettingsService';
 import { delimitUntrustedText } from '../../tools/delimitUntrustedText';
 import type { ToolContext } from '../../tools/Tool';
 import type { PageOpener } from '../createPageOpener';
-import type { DialogEvent } from '../driver/openPageDriver';
-import type { PageDriver } from '../driver/PageDriver';
-import { hasProfileConsent } from '../policy/profileConsent';
+import { guardProtectedPage } from '../policy/guardProtectedPage';
+import { maskSecrets } from '../policy/maskSecrets';
 import { listProfilePatterns, maskProfileValues } from '../policy/profilePlaceholders';
+import { createRequestGate, type Allowance, type RequestGate } from '../requests/createRequestGate';
 import { createSnapshotWriter } from '../snapshot/createSnapshotWriter';
-import { describeBrowserEvent } from './describeBrowserEvent';
+import { bindToRun } from './bindToRun';
+import { openUrl } from './openUrl';
 import type { RunBrowser, RunBrowserState } from './RunBrowser';
 
-export interface RunBrowserDependencies {
-  downloads: RunBrowser['downloads'];
-  platform: Platform;
+export interface RunBrowserDependencies extends Pick<
+  RunBrowser,
+  'downloads' | 'files' | 'platform' | 'sites'
+> {
   settings: SettingsService;
   auditLog: AuditLog;
   pageOpener: PageOpener;
 }
 
 const MAX_NOTICE_COUNT = 5;
+const HELD_REQUEST_NOTICE = 'A request of the page needs approval. The wait action asks the user.';
 
 export function createRunBrowser(
-  { downloads, platform, settings, auditLog, pageOpener }: RunBrowserDependencies,
+  { settings, auditLog, pageOpener, ...services }: RunBrowserDependencies,
   context: ToolContext,
 ): RunBrowser {
   const state = createInitialState();
@@ -32,30 +34,36 @@ export function createRunBrowser(
 
   async function hasSiteReceivedProfile(): Promise<boolean> {
     const url = state.driver?.getUrl();
-    return profileRecipients.size > 0 || (url ? await hasProfileConsent(settings, url) : false);
+    const site = url ? await services.sites.findSite(url) : null;
+    return profileRecipients.size > 0 || site?.hasProfileConsent === true;
   }
 
   const runBrowser: RunBrowser = {
-    downloads,
-    platform,
-    settings,
+    ...services,
     context,
     state,
     snapshots: createSnapshotWriter(),
+    requests: createRunRequestGate(state),
     getDriver() {
       if (!state.driver?.getUrl()) throw new Error('No page is open. Call open_page first.');
       return state.driver;
     },
-    openUrl: (url) => openUrl(runBrowser, pageOpener, url),
-    async readPage() {
+    getSiteOrigin(documentId) {
       const driver = runBrowser.getDriver();
-      const previousUrl = state.content?.url;
-      state.content = await driver.readPage();
-      const { url } = state.content;
-      if (url !== state.visitedUrls.at(-1)) state.visitedUrls.push(url);
-      if (url !== previousUrl) await context.setPage({ sessionId: driver.session.id, url });
-      return state.content;
+      const origin = driver.getOrigin(documentId);
+      return origin?.startsWith('http') ? origin : new URL(driver.getUrl()).origin;
     },
+    openUrl: (url) => openUrl(runBrowser, pageOpener, url),
+    async reopenPage() {
+      const driver = runBrowser.getDriver();
+      await driver.closePage();
+      await runBrowser.openUrl(driver.getUrl());
+    },
+    readPage: () => readPage(runBrowser),
+    readPageForModel: async () =>
+      guardProtectedPage(runBrowser, state.content ?? (await runBrowser.readPage())),
+    withAllowance: (allowance, performAction) =>
+      withAllowance(runBrowser, allowance, performAction),
     getProfile: () => settings.getSetting(userProfileSetting),
     async recordProfileUse(origin) {
       const recipient = new URL(origin).hostname;
@@ -67,7 +75,9 @@ export function createRunBrowser(
     listPrivatePatterns: async () =>
       listProfilePatterns(await runBrowser.getProfile(), await hasSiteReceivedProfile()),
     async formatForModel(pageText) {
-      const text = [...state.notices.splice(0).slice(-MAX_NOTICE_COUNT), pageText].join('\n');
+      const notices = state.notices.splice(0).slice(-MAX_NOTICE_COUNT);
+      if (runBrowser.requests.listHeldRequests().length > 0) notices.push(HELD_REQUEST_NOTICE);
+      const text = maskSecrets([...notices, pageText].join('\n'));
       const profile = await runBrowser.getProfile();
       return delimitUntrustedText(maskProfileValues(text, profile, await hasSiteReceivedProfile()));
     },
@@ -82,79 +92,64 @@ function createInitialState(): RunBrowserState {
     content: null,
     notices: [],
     visitedUrls: [],
+    searchResultUrls: new Set(),
+    profileUrl: '',
+    usedProfileIds: new Set(),
+    handedOverDomains: new Set(),
     renamedElementKey: null,
+    lastTargetLabel: '',
+    refusedInterruption: null,
     hasEnteredData: false,
     hasBlockedNavigation: false,
+    hasUserOperatedPage: false,
     isActionApproved: false,
     isUserInControl: false,
   };
 }
 
-function bindToRun({ context, state }: RunBrowser): void {
-  context.addManualControlListener(async (isUserInControl) => {
-    state.isUserInControl = isUserInControl;
-    state.content = null;
-    if (!state.driver || state.driver.isClosed()) return;
-    await state.driver.session.setNavigationPolicy(isUserInControl ? 'unrestricted' : 'get_only');
-  });
-  // Closing rejects the command in flight, so Stop is immediate. The cleanup reports a failure.
-  context.signal.addEventListener('abort', () => {
-    state.driver?.closePage().catch(() => undefined);
-  });
-  context.addCleanup(async () => {
-    if (!state.driver) return;
-    const url = state.driver.getUrl();
-    await state.driver.closePage();
-    await context.setPage(url ? { sessionId: null, url } : null);
-  });
-}
-
-async function openUrl(runBrowser: RunBrowser, pageOpener: PageOpener, url: string): Promise<void> {
-  const { context, state } = runBrowser;
-  await context.acquireBrowser();
-  const previousDriver = state.driver;
-  const profileId = await pageOpener.getProfileId(url);
-  const isReusable = previousDriver?.profileId === profileId && !previousDriver.isClosed();
-  const driver = isReusable ? previousDriver : await createDriver(runBrowser, pageOpener, url);
-  state.driver = driver;
-  state.content = null;
-  if (!isReusable) state.hasEnteredData = false;
-  await context.setPage({ sessionId: driver.session.id, url });
-  if (!isReusable) await previousDriver?.closePage();
-  if (context.signal.aborted) return driver.closePage();
-  await driver.loadUrl(url);
-}
-
-function createDriver(
-  runBrowser: RunBrowser,
-  pageOpener: PageOpener,
-  url: string,
-): Promise<PageDriver> {
-  const { context, state } = runBrowser;
-  return pageOpener.createDriver(url, {
-    purpose: 'Open a page',
-    runId: context.runId,
-    answerDialog: (dialog) => answerDialog(runBrowser, dialog),
-    onEvent(event) {
-      if (event.kind === 'download') runBrowser.downloads.collectDownload(event, context);
-      if (state.isUserInControl) return;
-      if (event.kind === 'navigation_blocked' && event.isMainFrame)
-        state.hasBlockedNavigation = true;
-      const notice = describeBrowserEvent(event, state.isActionApproved);
-      if (notice) state.notices.push(notice);
+function createRunRequestGate(state: RunBrowserState): RequestGate {
+  return createRequestGate({
+    getDriver: () => (state.driver?.isClosed() ? null : state.driver),
+    onRequestStopped({ kind }) {
+      if (kind !== 'synchronous_xhr') return;
+      state.refusedInterruption ??= { details: [] };
+      state.notices.push('Blocked a request of the page that was not approved.');
     },
   });
 }
 
-async function answerDialog(
-  { platform, state }: RunBrowser,
-  dialog: DialogEvent,
-): Promise<boolean> {
-  if (!state.isUserInControl) {
-    return (
-      dialog.dialogType === 'alert' || (dialog.dialogType === 'confirm' && state.isActionApproved)
-    );
+async function readPage({
+  context,
+  state,
+  getDriver,
+}: RunBrowser): ReturnType<RunBrowser['readPage']> {
+  const driver = getDriver();
+  const previousUrl = state.content?.url;
+  const content = await driver.readPage();
+  const { url } = content;
+  state.content = content;
+  if (url !== state.visitedUrls.at(-1)) state.visitedUrls.push(url);
+  if (url !== previousUrl) {
+    await context.setPage({ sessionId: driver.session.id, url: maskSecrets(url) });
   }
-  const title = `${dialog.origin.replace(/^https?:\/\//, '')} says`;
-  return platform.systemUi.showConfirmation({ title, message: dialog.message, confirmLabel: 'OK' });
+  return content;
+}
+
+async function withAllowance<Result>(
+  { state, requests, getProfile }: RunBrowser,
+  allowance: Allowance,
+  performAction: () => Promise<Result>,
+): Promise<Result> {
+  requests.startAction(allowance, listProfilePatterns(await getProfile(), false));
+  state.isActionApproved = allowance.level === 'approved';
+  try {
+    return await performAction();
+  } finally {
+    state.isActionApproved = false;
+    requests.endAction();
+    // Clears the navigation permits that the action did not use.
+    if (state.driver?.isClosed() === false) {
+      await state.driver.session.setNavigationPolicy('get_only');
+    }
+  }
 }

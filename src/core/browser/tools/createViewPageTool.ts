@@ -25,6 +25,8 @@ export function createViewPageTool(
         if (ref !== undefined && !target)
           return { text: `No snapshot has ref ${ref}.`, isError: true };
 
+        await runBrowser.readPage();
+        await runBrowser.readPageForModel();
         const privatePatterns = await runBrowser.listPrivatePatterns();
         const { screenshotPath } = await saveScreenshot(runBrowser, target, privatePatterns);
         if (!screenshotPath) {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import type { DetailRow } from '../../approvals/Approval';
 import type { StepDescription } from '../../runs/RunStep';
 import type { ToolAction } from '../../tools/Tool';
 import type { ScrollInput } from '../actionProtocol';
 import { PageError } from '../driver/PageError';
 import { planManualControl, planTargetAction } from '../policy/planTargetAction';
+import { planUpload } from '../policy/planUpload';
 import type { ReferencedControl } from '../snapshot/createReferenceTable';
 import type { ActionResult } from './ActionResult';
 import { describeStep } from './describeStep';
@@ -12,7 +14,7 @@ import { observeEffects } from './observeEffects';
 import type { RunBrowser } from './RunBrowser';
 
 const WAIT_TIMEOUT_MS = 5000;
-const TARGET_ACTIONS = ['click', 'type', 'select', 'enter'] as const;
+const TARGET_ACTIONS = ['click', 'type', 'select', 'enter', 'upload'] as const;
 
 export const actionInputSchema = z
   .object({
@@ -24,19 +26,26 @@ export const actionInputSchema = z
   .refine(
     ({ action, ref }) => ref !== undefined || !TARGET_ACTIONS.some((each) => each === action),
     {
-      error: 'ref is required for click, type, select and enter',
+      error: 'ref is required for click, type, select, enter and upload',
     },
   )
-  .refine(({ action, value }) => value !== undefined || !['type', 'select'].includes(action), {
-    error: 'value is required for type and select',
-  });
+  .refine(
+    ({ action, value }) => value !== undefined || !['type', 'select', 'upload'].includes(action),
+    {
+      error: 'value is required for type, select and upload',
+    },
+  );
 
 export type ActionInput = z.infer<typeof actionInputSchema>;
 
 type Plan = ToolAction<ActionResult>;
 
 /** Returns the step for one action, or null when its `ref` is unknown. It changes nothing. */
-export async function planAction(runBrowser: RunBrowser, input: ActionInput): Promise<Plan | null> {
+export async function planAction(
+  runBrowser: RunBrowser,
+  input: ActionInput,
+  approvalDetails?: DetailRow[],
+): Promise<Plan | null> {
   const { action, ref, value = '' } = input;
   const control = ref === undefined ? undefined : runBrowser.snapshots.references.findControl(ref);
   const planAllowed = (step: StepDescription, perform: () => Promise<unknown>): Plan => ({
@@ -47,7 +56,9 @@ export async function planAction(runBrowser: RunBrowser, input: ActionInput): Pr
 
   switch (action) {
     case 'hand_over':
-      return planManualControl(runBrowser, 'user_request');
+      return planManualControl(runBrowser, control);
+    case 'upload':
+      return control ? planUpload(runBrowser, control, value) : null;
     case 'back':
       return planAllowed(describeStep('open', 'Went back', 'Going back'), () =>
         navigateBack(runBrowser),
@@ -63,7 +74,10 @@ export async function planAction(runBrowser: RunBrowser, input: ActionInput): Pr
       return {
         step,
         authorizations: [],
-        execute: () => scrollPage(runBrowser, direction, control),
+        execute: () =>
+          runBrowser.withAllowance({ level: 'harmless' }, () =>
+            scrollPage(runBrowser, direction, control),
+          ),
       };
     }
     default:
@@ -73,6 +87,7 @@ export async function planAction(runBrowser: RunBrowser, input: ActionInput): Pr
         control,
         value,
         isMarkedFinal: input.final ?? false,
+        details: approvalDetails,
       });
   }
 }

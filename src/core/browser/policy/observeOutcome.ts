@@ -1,0 +1,69 @@
+import type { PageContent } from '../driver/PageDriver';
+import { PageError } from '../driver/PageError';
+import type { ActionResult } from '../tools/ActionResult';
+import type { RunBrowser } from '../tools/RunBrowser';
+import { maskSecrets } from './maskSecrets';
+import { readConfirmationText } from './readConfirmationText';
+import { saveScreenshot } from './saveScreenshot';
+
+/**
+ * Performs an approved action and adds its outcome. That is `executed` only when the page showed
+ * something new afterwards, and had no reason to misreport: no retry and no unanswered request.
+ */
+export async function observeOutcome(
+  runBrowser: RunBrowser,
+  performAction: () => Promise<ActionResult>,
+): Promise<ActionResult> {
+  const { state, requests } = runBrowser;
+  const before = await runBrowser.readPage();
+  state.hasBlockedNavigation = false;
+  try {
+    const result = await performAction();
+    if (result.isRefused) return { ...result, approvalOutcome: { kind: 'invalidated' } };
+
+    const after = await runBrowser.readPage();
+    if (isOutcomeUnknown(runBrowser, before, after)) {
+      return createUnknownOutcome('The page showed no confirmation');
+    }
+    const isFinished = requests.listHeldRequests().length === 0 && !hasEmptySecretField(after);
+    const text = isFinished ? readConfirmationText(before, after) : null;
+    if (text === null) return { ...result, isLast: true, approvalOutcome: { kind: 'executed' } };
+    // The confirmation has been read, so a failed screenshot must not make the outcome unknown.
+    const screenshotPath = (await saveScreenshot(runBrowser).catch(() => null))?.screenshotPath;
+    const confirmation = { text: maskSecrets(text), ...(screenshotPath && { screenshotPath }) };
+    return { ...result, isLast: true, approvalOutcome: { kind: 'executed', confirmation } };
+  } catch (error) {
+    if (error instanceof PageError) return createUnknownOutcome(error.userMessage);
+    throw error;
+  }
+}
+
+function isOutcomeUnknown(
+  { state, requests }: RunBrowser,
+  before: PageContent,
+  after: PageContent,
+): boolean {
+  const { hasSuppressedRetry, hasUnansweredRequest } = requests.getCommitReport();
+  if (state.hasBlockedNavigation || hasSuppressedRetry) return true;
+  if (before.documentId !== after.documentId) return false;
+  if (hasUnansweredRequest) return true;
+  const isUnchanged = JSON.stringify(before) === JSON.stringify(after);
+  return isUnchanged && requests.listHeldRequests().length === 0;
+}
+
+/** A page that asks for a code or a card is a further step and not a confirmation. */
+function hasEmptySecretField({ items }: PageContent): boolean {
+  return items.some(
+    (item) =>
+      item.kind === 'control' && item.secretKind !== 'sign_in' && item.states.includes('secret'),
+  );
+}
+
+function createUnknownOutcome(summary: string): ActionResult {
+  return {
+    text: `The outcome is unknown. ${summary}. Do not repeat the action; tell the user to check the site.`,
+    summary,
+    isError: true,
+    approvalOutcome: { kind: 'outcome_unknown' },
+  };
+}
