@@ -26,7 +26,7 @@ export const runFlow: ScreenshotFlow = async ({ page, control, loadSampleData },
   await getButton(page, 'Delete all data').scrollIntoViewIfNeeded();
   await capture('privacy-settings');
   await getButton(page, 'What left this phone').click();
-  await getText(page, /^Approved/)
+  await getText(page, /^You approved/)
     .first()
     .waitFor();
   await capture('privacy-log');

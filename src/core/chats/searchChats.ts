@@ -47,14 +47,20 @@ async function searchMessages(database: Database, words: string[]): Promise<Mess
   return rows.map(({ data }) => JSON.parse(data) as Message);
 }
 
+/** The titles arrive as one JSON value, because each row costs more to transfer than to match. */
 async function searchTitles(database: Database, words: string[]): Promise<string[]> {
-  const sql = `SELECT id, data ->> 'title' AS title FROM "${getTableName(database.chats)}"
-    ORDER BY json_extract(data, '$.updatedAt') DESC`;
-  const rows = await querySql<{ id: string; title: string }>(database, sql, []);
-  return rows
-    .filter(({ title }) => words.every((word) => foldText(title).includes(word)))
+  const sql = `SELECT json_group_array(json_extract(data, '$.id', '$.title', '$.updatedAt')) AS json
+    FROM "${getTableName(database.chats)}"`;
+  const [row] = await querySql<{ json: string }>(database, sql, []);
+  const chats = JSON.parse(row?.json ?? '[]') as [id: string, title: string, updatedAt: number][];
+  return chats
+    .filter(([, title]) => {
+      const foldedTitle = foldText(title);
+      return words.every((word) => foldedTitle.includes(word));
+    })
+    .sort(([, , firstUpdatedAt], [, , secondUpdatedAt]) => secondUpdatedAt - firstUpdatedAt)
     .slice(0, MAX_CHAT_COUNT)
-    .map(({ id }) => id);
+    .map(([id]) => id);
 }
 
 export async function searchChats(database: Database, query: string): Promise<ChatMatch[]> {

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { auditEventSchema, type RecipientKind } from '../../core/audit/AuditLog';
 import { LOG_RETENTION_MONTHS } from '../../core/retention/retentionPeriods';
@@ -61,7 +61,14 @@ export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>): ReactEl
               Who was contacted, when and why. The log keeps no copy of what was sent, and entries
               are erased after {LOG_RETENTION_MONTHS} months.
             </Text>
-            <Chips label="Show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              style={styles.filters}
+              contentContainerStyle={styles.filterContent}
+            >
+              <Chips label="Show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+            </ScrollView>
           </View>
         }
         ListEmptyComponent={events ? <EmptyLog filter={filter} /> : <Skeleton />}
@@ -97,5 +104,7 @@ function EmptyLog({ filter }: { filter: Filter }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  filters: { marginHorizontal: -SPACING.lg },
+  filterContent: { paddingHorizontal: SPACING.lg },
   introduction: { gap: SPACING.md, paddingVertical: SPACING.xs },
 });

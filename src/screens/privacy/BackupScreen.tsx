@@ -29,27 +29,6 @@ export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>): Reac
           onBack={navigation.goBack}
         />
       }
-      footer={
-        <>
-          {!isOnboarding && (
-            <Button
-              label="Back up now"
-              icon={Share}
-              isLoading={pendingAction === 'backup'}
-              isDisabled={pendingAction === 'restore'}
-              onPress={() => startAction('backup')}
-            />
-          )}
-          <Button
-            label="Restore from a file"
-            icon={ArchiveRestore}
-            variant={isOnboarding ? 'primary' : 'secondary'}
-            isLoading={pendingAction === 'restore'}
-            isDisabled={pendingAction === 'backup'}
-            onPress={() => startAction('restore')}
-          />
-        </>
-      }
     >
       {failure && <Banner tone="danger" icon={CircleAlert} {...failure} />}
       <ListGroup footer="A backup is one file that you keep. It has no password, so store it somewhere private.">
@@ -69,6 +48,23 @@ export function BackupScreen({ navigation, route }: ScreenProps<'Backup'>): Reac
           leading={<IconTile icon={Repeat} tone="info" />}
         />
       </ListGroup>
+      {!isOnboarding && (
+        <Button
+          label="Back up now"
+          icon={Share}
+          isLoading={pendingAction === 'backup'}
+          isDisabled={pendingAction === 'restore'}
+          onPress={() => startAction('backup')}
+        />
+      )}
+      <Button
+        label="Restore from a file"
+        icon={ArchiveRestore}
+        variant={isOnboarding ? 'primary' : 'secondary'}
+        isLoading={pendingAction === 'restore'}
+        isDisabled={pendingAction === 'backup'}
+        onPress={() => startAction('restore')}
+      />
       {!isOnboarding && (
         <ListGroup
           title="How long this phone keeps things"
