@@ -77,10 +77,7 @@ export function createServiceHost(
     const state = state$.value;
     state$.next({ kind: 'busy', operation });
     if (state.kind !== 'ready') return;
-    if (operation === 'erase') {
-      await state.services.tasks.cancelAllWork().catch(console.error);
-      await state.services.clearSystemData().catch(console.error);
-    }
+    if (operation === 'erase') await state.services.tasks.cancelAllWork().catch(console.error);
     await state.services.closeServices();
   }
 

@@ -90,7 +90,9 @@ function parseRecords(
   const storedVersion = manifest.collectionVersions[name] ?? currentVersion;
   for (let version = storedVersion + 1; version <= currentVersion; version++) {
     const migrateRecord = definition.migrationStrategies[version];
-    records = records.flatMap((record) => migrateRecord?.(record) ?? []);
+    records = records
+      .map((record) => migrateRecord?.(record) ?? null)
+      .filter((record) => record !== null);
   }
   if (new Set(records.map(({ id }) => id)).size < records.length) {
     throw new Error(`Collection ${name} has a repeated id`);

@@ -1,6 +1,7 @@
 import { firstValueFrom } from 'rxjs';
 import { expect, test, vi } from 'vitest';
 import { UNDO_PERIOD_MS } from '../../../src/core/chats/createDeletionScheduler';
+import { eraseUserData } from '../../../src/core/erasure/eraseUserData';
 import { writeStoragePhase } from '../../../src/core/erasure/storagePhase';
 import { createDiskPlatform, findFilesContaining } from '../../support/createDiskPlatform';
 import { createTestPlatform } from '../../support/createTestServices';
@@ -53,6 +54,17 @@ test('erases keys, notifications and background work', async () => {
   expect(platform.keychain.secrets.size).toBe(0);
   expect(platform.notificationCenter.notifications$.value).toEqual([]);
   expect(platform.backgroundScheduler.isEnabled()).toBe(false);
+});
+
+test('empties the home screen widgets', async () => {
+  const { host, platform } = await launchUsedApp();
+  const readWidgetText = () => JSON.stringify(platform.systemWidgets.timelines$.value);
+  await expect.poll(readWidgetText).toContain('Trail runners');
+  await host.closeServices();
+
+  await eraseUserData(platform);
+
+  expect(readWidgetText()).not.toContain('Trail runners');
 });
 
 test('stops a run that awaits approval', async () => {

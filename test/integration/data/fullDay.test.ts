@@ -162,6 +162,7 @@ test('gives back the same data after backup, delete all and restore', async () =
   const { services, host, platform, exportBackup, pickBackup } = await runFullDay();
   const expectedData = await readUserData(services);
   const archive = await exportBackup();
+  expect(await platform.browser.listProfiles()).not.toEqual([]);
   await host.deleteAllData();
   expect(await platform.browser.listProfiles()).toEqual([]);
 
