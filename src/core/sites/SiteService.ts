@@ -21,6 +21,4 @@ export interface SiteService {
   eraseProtectedData(profileId: string): Promise<void>;
   /** Erases and retires the site's profile and forgets its consent. Its protection stays. */
   signOut(domain: string): Promise<void>;
-  /** Erases every browser profile and every site record. */
-  eraseAllProfiles(): Promise<void>;
 }

@@ -40,7 +40,6 @@ export async function createSiteService(dependencies: Dependencies): Promise<Sit
     getProtection,
     eraseProtectedData: eraser.eraseProtectedData,
     signOut: eraser.signOut,
-    eraseAllProfiles: eraser.eraseAllProfiles,
     observeSites: () =>
       database.site_sessions
         .find({ sort: [{ lastUsedAt: 'desc' }] })
@@ -110,10 +109,7 @@ function createSiteStore({ platform, database }: Dependencies): SiteStore {
   return store;
 }
 
-interface SiteEraser extends Pick<
-  SiteService,
-  'eraseProtectedData' | 'signOut' | 'eraseAllProfiles'
-> {
+interface SiteEraser extends Pick<SiteService, 'eraseProtectedData' | 'signOut'> {
   eraseFromAllProfiles(domain: string): Promise<void>;
   resumeErasures(): Promise<void>;
 }
@@ -152,10 +148,6 @@ function createSiteEraser(
       await retireProfile(site);
       if (site.protection) await store.saveSite(domain, () => ({ hasProfileConsent: false }));
       else await database.site_sessions.findOne(domain).remove();
-    },
-    async eraseAllProfiles() {
-      for (const profileId of await browser.listProfiles()) await browser.deleteProfile(profileId);
-      await database.site_sessions.find().remove();
     },
     async resumeErasures() {
       const retiredIds = await settings.getSetting(retiredProfilesSetting);

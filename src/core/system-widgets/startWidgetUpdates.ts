@@ -12,12 +12,9 @@ import {
   createMeetingTimeline,
   createNeedsYouTimeline,
   createPricesTimeline,
-  EMPTY_CONTENT,
 } from './widgetTimelines';
 
 export interface WidgetUpdates {
-  /** Replaces what the system stores for each widget with its empty state. */
-  clearWidgets(): Promise<void>;
   stopUpdates(): void;
 }
 
@@ -58,10 +55,5 @@ export function startWidgetUpdates(dependencies: {
 
   return {
     stopUpdates: () => subscription.unsubscribe(),
-    async clearWidgets() {
-      for (const name of SYSTEM_WIDGET_NAMES) {
-        await updateWidget(name, [{ startsAt: 0, content: EMPTY_CONTENT[name] }]);
-      }
-    },
   };
 }

@@ -20,8 +20,6 @@ export interface SystemPlatform extends LaunchPlatform {
 
 export interface SystemServices {
   readonly launch: LaunchService;
-  /** Erases what the system holds outside the app's storage: widget content and an unread share. */
-  clearSystemData(): Promise<void>;
   /** Call it before the database closes. */
   stopSystemServices(): Promise<void>;
 }
@@ -37,10 +35,6 @@ export function createSystemServices(dependencies: Dependencies): SystemServices
   const widgetUpdates = startWidgetUpdates(dependencies);
   return {
     launch: createLaunchService(dependencies),
-    async clearSystemData() {
-      await widgetUpdates.clearWidgets();
-      await dependencies.platform.shareInbox.clearShare();
-    },
     async stopSystemServices() {
       widgetUpdates.stopUpdates();
       await stopBackgroundRuns();
