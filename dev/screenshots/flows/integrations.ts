@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { APPROVE_LABEL } from '../../../test/acceptance/support/bookingActions';
 import {
   getButton,
@@ -8,7 +9,7 @@ import {
 import type { ScreenshotFlow } from '../ScreenshotFlow';
 
 export const runFlow: ScreenshotFlow = async ({ page, loadSampleData, control }, capture) => {
-  const getToggle = (name: string) => page.getByRole('switch', { name });
+  const getToggle = (name: string): Locator => page.getByRole('switch', { name });
   await loadSampleData();
   await control(({ platform }) => {
     platform.contacts.status$.next('denied');
@@ -34,11 +35,13 @@ export const runFlow: ScreenshotFlow = async ({ page, loadSampleData, control },
   await getText(page, /^Use Maps with/).waitFor();
   await getButton(page, 'Allow').click();
   await getText(page, /five minutes to spare/).waitFor();
+  await getButton(page, 'Send').waitFor();
   await sendMessage(page, 'Remind me to call the dentist tomorrow at 9 AM');
   await getButton(page, 'Add').waitFor();
   await capture('integration-write');
   await getButton(page, 'Add').click();
   await getText(page, /in your reminders/).waitFor();
+  await getButton(page, 'Send').waitFor();
   await sendMessage(page, 'Lock the front door');
   await getButton(page, 'Allow').click();
   await getButton(page, APPROVE_LABEL).waitFor();

@@ -9,6 +9,7 @@ import {
   isAccessoryProperty,
   parseAccessoryValue,
 } from './accessoryValues';
+import { describeCommand } from './describeCommand';
 import type { Accessory, AccessoryChange, AccessoryKind, Scene, SmartHome } from './SmartHome';
 
 /** Every other kind needs approval, so an unrecognized accessory counts as a lock. */
@@ -71,13 +72,14 @@ function defineSet(smartHome: SmartHome): Operation {
     const { name, kind, room } = accessory;
     const value = parseAccessoryValue(property, valueText);
     const state = formatAccessoryValue(property, value);
+    const wording = describeCommand(name, state);
     return {
-      title: `Set ${name} to ${state}`,
-      activeTitle: `Setting ${name} to ${state}`,
+      title: wording.done,
+      activeTitle: wording.active,
       authorization: authorizeChanges([{ accessoryName: name, kind, property, value }], {
-        title: `Set ${name} to ${state}?`,
+        title: `${wording.command}?`,
         recipient: room || name,
-        actionLabel: `Set to ${state}`,
+        actionLabel: wording.actionLabel,
       }),
       execute: () =>
         smartHome
