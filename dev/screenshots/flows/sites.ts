@@ -47,7 +47,7 @@ const capturePurchase: ScreenshotFlow = async (phone, capture) => {
   await getText(page, 'Enter the code yourself').last().waitFor();
   await capture('manual-code');
   await submitAndHandBack(phone, '\t\t\t123456\n');
-  await getText(page, 'RL-2041').waitFor();
+  await getText(page, 'RL-2041').last().waitFor();
   await capture('purchase-confirmed');
 };
 

@@ -74,6 +74,15 @@ function createToolContext(
     async setPage(page) {
       await controller.updateRun((run) => ({ ...run, page }));
     },
+    async setConfirmation(confirmation) {
+      await controller.updateRun((run) => {
+        const executedApproval = run.approvals.filter(({ state }) => state === 'executed').at(-1);
+        const approvals = run.approvals.map((approval) =>
+          approval === executedApproval ? { ...approval, confirmation } : approval,
+        );
+        return { ...run, approvals };
+      });
+    },
     addManualControlListener: (listener) => controller.manualControlListeners.push(listener),
     addCleanup: (cleanup) => controller.cleanups.push(cleanup),
   };

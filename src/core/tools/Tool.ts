@@ -57,6 +57,8 @@ export interface ToolContext {
   /** For a need that appears only once a tool has its result. Others are `Authorization`s. */
   requestConsent(consent: ConsentRequest): Promise<boolean>;
   requestManualControl(manualControl: ManualControlRequest): Promise<void>;
+  /** Stores a confirmation that arrived after the latest approved action had returned. */
+  setConfirmation(confirmation: Confirmation): Promise<void>;
   askQuestion(question: Question): Promise<string>;
   /** Resolves when this run may use the browser. Until then the run is `queued`. */
   acquireBrowser(): Promise<void>;

@@ -52,6 +52,8 @@ function isSubmissionPassed(form: HTMLFormElement, submitter: HTMLElement | null
   if (method === 'DIALOG' || !form.isConnected) return true;
 
   const url = new URL(getSetting('action') || location.href, document.baseURI).href;
+  // A `javascript:` action sends nothing by itself.
+  if (!url.startsWith('http')) return true;
   const entries = new FormData(form, submitter);
   const settings = FORM_SETTINGS.map((name) => [name, getSetting(name)] as const);
   return interceptRequest({

@@ -132,6 +132,14 @@ const COMMIT_CASES: [string, string, ...Call[]][] = [
     `<div id="host"></div><script>const root = host.attachShadow({ mode: 'closed' }); root.innerHTML = '${renderForm('')}';</script>${renderButton('root.firstChild.requestSubmit()')}`,
     SHOW_MORE,
   ],
+  [
+    'the fetch of a new blank frame',
+    renderButton(
+      `await document.body.appendChild(document.createElement('iframe')).contentWindow.${POST_COMMIT}; ${SHOW_DONE}`,
+    ),
+    SHOW_MORE,
+    [{ action: 'wait' }],
+  ],
   ['a cross-origin frame', '<iframe src="https://other.example/frame"></iframe>', SHOW_MORE],
   [
     'a message to a cross-origin frame',

@@ -50,6 +50,12 @@ describe('a purchase', () => {
     ]);
   });
 
+  test('stores the confirmation that follows the one-time code', async () => {
+    const { finishedRun } = await completePurchase();
+
+    expect(finishedRun.approvals[0]?.confirmation?.text).toMatch(/^Order confirmed/);
+  });
+
   test('gives the model and the step log no profile value, password, code or card number', async () => {
     const { requests, services, runId } = await completePurchase();
 

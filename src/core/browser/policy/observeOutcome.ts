@@ -1,3 +1,4 @@
+import type { Confirmation } from '../../approvals/Approval';
 import type { PageContent } from '../driver/PageDriver';
 import { PageError } from '../driver/PageError';
 import type { ActionResult } from '../tools/ActionResult';
@@ -25,17 +26,38 @@ export async function observeOutcome(
     if (isOutcomeUnknown(runBrowser, before, after)) {
       return createUnknownOutcome('The page showed no confirmation');
     }
-    const isFinished = requests.listHeldRequests().length === 0 && !hasEmptySecretField(after);
-    const text = isFinished ? readConfirmationText(before, after) : null;
-    if (text === null) return { ...result, isLast: true, approvalOutcome: { kind: 'executed' } };
-    // The confirmation has been read, so a failed screenshot must not make the outcome unknown.
-    const screenshotPath = (await saveScreenshot(runBrowser).catch(() => null))?.screenshotPath;
-    const confirmation = { text: maskSecrets(text), ...(screenshotPath && { screenshotPath }) };
-    return { ...result, isLast: true, approvalOutcome: { kind: 'executed', confirmation } };
+    state.verificationPage = hasEmptySecretField(after) ? after : null;
+    const isFinished = !state.verificationPage && requests.listHeldRequests().length === 0;
+    const confirmation = isFinished ? await readConfirmation(runBrowser, before, after) : null;
+    const approvalOutcome = { kind: 'executed' as const, ...(confirmation && { confirmation }) };
+    return { ...result, isLast: true, approvalOutcome };
   } catch (error) {
     if (error instanceof PageError) return createUnknownOutcome(error.userMessage);
     throw error;
   }
+}
+
+/** After the user has entered the code that an approved action asked for, stores what followed. */
+export async function confirmAfterVerification(runBrowser: RunBrowser): Promise<void> {
+  const { state, context } = runBrowser;
+  if (!state.verificationPage) return;
+  const after = await runBrowser.readPage();
+  if (hasEmptySecretField(after)) return;
+  const confirmation = await readConfirmation(runBrowser, state.verificationPage, after);
+  state.verificationPage = null;
+  if (confirmation) await context.setConfirmation(confirmation);
+}
+
+async function readConfirmation(
+  runBrowser: RunBrowser,
+  before: PageContent,
+  after: PageContent,
+): Promise<Confirmation | null> {
+  const text = readConfirmationText(before, after);
+  if (text === null) return null;
+  // The confirmation has been read, so a failed screenshot must not make the outcome unknown.
+  const screenshotPath = (await saveScreenshot(runBrowser).catch(() => null))?.screenshotPath;
+  return { text: maskSecrets(text), ...(screenshotPath && { screenshotPath }) };
 }
 
 function isOutcomeUnknown(

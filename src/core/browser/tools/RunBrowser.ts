@@ -30,6 +30,8 @@ export interface RunBrowserState {
   lastTargetLabel: string;
   /** Set when a `confirm()`, a synchronous request or a POST could not wait and was refused. */
   refusedInterruption: { details: DetailRow[] } | null;
+  /** The page on which an approved action asked for a code, until the user has entered it. */
+  verificationPage: PageContent | null;
   hasUserOperatedPage: boolean;
   hasEnteredData: boolean;
   hasBlockedNavigation: boolean;

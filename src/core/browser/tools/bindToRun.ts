@@ -1,4 +1,5 @@
 import { PageError } from '../driver/PageError';
+import { confirmAfterVerification } from '../policy/observeOutcome';
 import { isSignInField } from '../policy/pageSigns';
 import type { RunBrowser } from './RunBrowser';
 
@@ -17,6 +18,7 @@ export function bindToRun(runBrowser: RunBrowser): void {
     // The user's last tap may still be loading, and its requests are the user's own.
     await state.driver?.waitForPageIdle().catch(ignorePageError);
     await setUserInControl(runBrowser, false);
+    await confirmAfterVerification(runBrowser).catch(ignorePageError);
     if (hadSignInForm && (await hasSignInForm(runBrowser)) === false) {
       await sites.updateSite(state.profileUrl, { isSignedIn: true });
     }

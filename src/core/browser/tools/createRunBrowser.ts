@@ -99,6 +99,7 @@ function createInitialState(): RunBrowserState {
     renamedElementKey: null,
     lastTargetLabel: '',
     refusedInterruption: null,
+    verificationPage: null,
     hasEnteredData: false,
     hasBlockedNavigation: false,
     hasUserOperatedPage: false,

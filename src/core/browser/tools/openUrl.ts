@@ -40,6 +40,7 @@ export async function openUrl(
   state.content = null;
   state.profileUrl = url;
   state.lastTargetLabel = '';
+  state.verificationPage = null;
   state.usedProfileIds.add(profileId);
   if (!isReusable) state.hasEnteredData = false;
   await context.setPage({ sessionId: driver.session.id, url });
