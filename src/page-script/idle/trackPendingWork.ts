@@ -158,6 +158,11 @@ function hookXmlHttpRequest(): void {
       finishWork(work);
     };
     request.addEventListener('readystatechange', finishWhenDone, true);
-    return sendRequest(...parameters);
+    try {
+      return sendRequest(...parameters);
+    } catch (error) {
+      finishWork(work);
+      throw error;
+    }
   });
 }

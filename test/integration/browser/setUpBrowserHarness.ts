@@ -29,6 +29,9 @@ export const TEST_PROFILE = {
 };
 
 const PAGE_URL = 'https://fixture.example/';
+const IS_WEBKIT = process.env.BROWSER_ENGINE === 'webkit';
+/** WebKit's fixtures are on loopback, which opens only when the user names it. */
+const NAMED_HOSTS = IS_WEBKIT ? '127.0.0.1 localhost' : '';
 
 /** An action on the control with the accessible name `name`. */
 export interface NamedAction {
@@ -85,10 +88,9 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
   const fileStorage = createFakeFileStorage();
   beforeAll(async () => {
     sites = await startDemoSites();
-    browser =
-      process.env.BROWSER_ENGINE === 'webkit'
-        ? await launchWebKitBrowser({ demoSites: sites })
-        : await launchChromiumBrowser({ demoSites: sites, fileStorage });
+    browser = IS_WEBKIT
+      ? await launchWebKitBrowser({ demoSites: sites })
+      : await launchChromiumBrowser({ demoSites: sites, fileStorage });
   });
   beforeEach(() => void (firstRequestIndex = sites.requests.length));
   afterAll(async () => {
@@ -175,7 +177,7 @@ export function setUpBrowserHarness({ preludeScript = '' } = {}) {
       ...calls,
     ]);
     const app = await createApp(script);
-    if (attachedText === undefined) return startRun(app, `Do it ${pageUrl ?? ''}`);
+    if (attachedText === undefined) return startRun(app, `Do it ${pageUrl ?? NAMED_HOSTS}`);
     const bytes = new TextEncoder().encode(attachedText);
     const file = {
       id: 'ticket',
