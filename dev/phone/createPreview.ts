@@ -14,6 +14,7 @@ import { createPreviewSystemUi } from './createPreviewSystemUi';
 import { createStoredKeychain } from './createStoredKeychain';
 import { createStoredValue } from './createStoredValue';
 import { showSystemAlert } from './systemOverlays';
+import { withNetworkCondition, type NetworkCondition } from '../fakes/withNetworkCondition';
 import { withFakeWeather } from '../fakes/withFakeWeather';
 import { createPreviewTaskPlatform, type PreviewTaskPlatform } from './createPreviewTaskPlatform';
 import { PreviewTimePicker } from './PreviewTimePicker';
@@ -34,6 +35,10 @@ export interface Preview {
   readonly display: PreviewDisplay;
   readonly systemUiCalls: FakeDevice['systemUi']['calls'];
   readonly isOnline$: BehaviorSubject<boolean>;
+  /** Applies to the app's own requests, and not to the agent's browser. */
+  readonly networkCondition$: BehaviorSubject<NetworkCondition>;
+  /** Selects the platform's wording from the next page load. */
+  readonly operatingSystem$: BehaviorSubject<FakeDevice['operatingSystem']>;
   /** When true, the next page load adds the sample data before the app starts. */
   readonly isSampleDataRequested$: BehaviorSubject<boolean>;
   setActive(isActive: boolean): void;
@@ -70,6 +75,8 @@ export function createPreview(): Preview {
         ),
   });
   const biometrics = createPreviewBiometrics();
+  const networkCondition$ = createStoredValue<NetworkCondition>('networkCondition', 'normal');
+  const operatingSystem$ = createStoredValue('operatingSystem', device.operatingSystem);
 
   const clockOffsetMs$ = createStoredValue('clockOffsetMs', 0);
   device.advanceTime(clockOffsetMs$.value);
@@ -85,6 +92,8 @@ export function createPreview(): Preview {
       ...device,
       ...createPreviewTaskPlatform(),
       ...createPreviewIntegrationPlatform(),
+      operatingSystem: operatingSystem$.value,
+      fetch: withNetworkCondition(device.fetch, networkCondition$),
       biometrics,
       keychain: createStoredKeychain(),
       systemUi: createPreviewSystemUi(device.systemUi),
@@ -99,6 +108,8 @@ export function createPreview(): Preview {
     display: createPreviewDisplay(),
     systemUiCalls: device.systemUi.calls,
     isOnline$,
+    networkCondition$,
+    operatingSystem$,
     isSampleDataRequested$: createStoredValue('isSampleDataRequested', false),
     setActive: device.setActive,
     advanceTime(durationMs) {
