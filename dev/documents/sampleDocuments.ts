@@ -33,11 +33,11 @@ export const SAMPLE_QUOTES = [
 
 export type SampleQuote = (typeof SAMPLE_QUOTES)[number];
 
-export function getQuoteTotal({ boiler, labor, callOutFee }: SampleQuote): number {
+function getQuoteTotal({ boiler, labor, callOutFee }: SampleQuote): number {
   return boiler + labor + callOutFee;
 }
 
-export function formatDollars(amount: number): string {
+function formatDollars(amount: number): string {
   return `$${amount.toLocaleString('en-US')}`;
 }
 

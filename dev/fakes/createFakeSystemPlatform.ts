@@ -30,7 +30,10 @@ export interface FakeSystemPlatform extends SystemPlatform {
   readonly appIntents: AppIntents & {
     performIntent(request: IntentRequest): Promise<IntentResponse>;
   };
-  readonly systemWidgets: SystemWidgets & { readonly timelines$: BehaviorSubject<Timelines> };
+  readonly systemWidgets: SystemWidgets & {
+    readonly timelines$: BehaviorSubject<Timelines>;
+    readonly placedNames: Set<SystemWidgetName>;
+  };
 }
 
 export function createFakeSystemPlatform(): FakeSystemPlatform {
@@ -38,6 +41,7 @@ export function createFakeSystemPlatform(): FakeSystemPlatform {
   const status$ = new BehaviorSubject<WorkStatus | null>(null);
   const isAvailable$ = new BehaviorSubject(true);
   const timelines$ = new BehaviorSubject<Timelines>({});
+  const placedNames = new Set<SystemWidgetName>();
   let sharedContent: SharedContent | null = null;
   let intentHandler: Parameters<AppIntents['setHandler']>[0] | undefined;
 
@@ -69,6 +73,8 @@ export function createFakeSystemPlatform(): FakeSystemPlatform {
     },
     systemWidgets: {
       timelines$,
+      placedNames,
+      isWidgetPlaced: async (name) => placedNames.has(name),
       updateWidget: async (name, timeline) =>
         timelines$.next({ ...timelines$.value, [name]: timeline }),
     },

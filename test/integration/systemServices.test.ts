@@ -184,4 +184,25 @@ describe('widgets', () => {
 
     await expect.poll(() => listNeedsYouRows(services)).toMatchObject([{ title: 'Shoes' }]);
   });
+
+  test.each([
+    { isPlaced: false, expectedTitles: ['Review'] },
+    { isPlaced: true, expectedTitles: ['Review', 'Leave by'] },
+  ])('estimate travel only when placed: $isPlaced', async ({ isPlaced, expectedTitles }) => {
+    const { platform, integrationGrants } = await startServices();
+    const startsAt = platform.clock.getNow() + 3_600_000;
+    const meeting = { id: '1', title: 'Review', location: '14 Pier Road', startsAt };
+    platform.calendar.listEvents = async () => [{ ...meeting, endsAt: startsAt + 1 }];
+    if (isPlaced) platform.systemWidgets.placedNames.add('NextMeeting');
+    platform.setActive(false);
+
+    await integrationGrants.enableIntegration('maps');
+    await integrationGrants.enableIntegration('calendar');
+    platform.setActive(true);
+
+    const { timelines$ } = platform.systemWidgets;
+    await expect
+      .poll(() => timelines$.value.NextMeeting?.[0]?.content.rows.map(({ title }) => title))
+      .toEqual(expectedTitles);
+  });
 });

@@ -42,7 +42,8 @@ export type PriceTask = Task & { followedPrice: FollowedPrice };
 /** The data of each widget. None of it calls a model. */
 export interface HomeService {
   observeNeedsYou(): Observable<NeedsYouItem[]>;
-  observeNextMeeting(): Observable<NextMeetingState>;
+  /** The estimate, which is on by default, sends the user's position to a routing service. */
+  observeNextMeeting(options?: { shouldEstimateTravel: boolean }): Observable<NextMeetingState>;
   observeWeather(): Observable<WeatherState>;
   observeFollowedPrices(): Observable<PriceTask[]>;
   /** The enabled tasks, soonest first. */

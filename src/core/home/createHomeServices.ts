@@ -61,12 +61,16 @@ function createHomeService(dependencies: Dependencies): HomeService {
   return {
     observeNeedsYou: () =>
       combineLatest([runs.observeActiveRuns(), tasks.observeTasks()], listNeedsYouItems),
-    observeNextMeeting: () =>
+    observeNextMeeting: ({ shouldEstimateTravel } = { shouldEstimateTravel: true }) =>
       combineLatest([
         integrationGrants.observeGrant('calendar'),
         integrationGrants.observeGrant('maps'),
         observeRefreshes(MEETING_REFRESH_MS),
-      ]).pipe(switchMap(([calendarGrant, mapsGrant]) => loadMeeting(calendarGrant, mapsGrant))),
+      ]).pipe(
+        switchMap(([calendarGrant, mapsGrant]) =>
+          loadMeeting(calendarGrant, mapsGrant.isEnabled && shouldEstimateTravel),
+        ),
+      ),
     observeWeather: () =>
       combineLatest([
         integrationGrants.observeGrant('weather'),

@@ -18,7 +18,7 @@ interface Dependencies extends Pick<HomePlatform, 'calendar' | 'location'> {
 
 type LoadMeeting = (
   calendarGrant: IntegrationGrant,
-  mapsGrant: IntegrationGrant,
+  isMapsEnabled: boolean,
 ) => Promise<NextMeetingState>;
 
 export function createMeetingLoader({
@@ -48,7 +48,7 @@ export function createMeetingLoader({
     return { kind: 'known', leaveAt: meeting.startsAt - durationMs - ARRIVAL_MARGIN_MS };
   }
 
-  return async ({ isEnabled, systemStatus }, mapsGrant) => {
+  return async ({ isEnabled, systemStatus }, isMapsEnabled) => {
     if (!isEnabled) return { kind: 'disabled', systemStatus };
     const now = clock.getNow();
     const endOfDay = DateTime.fromMillis(now, { zone: clock.getTimeZone() }).endOf('day');
@@ -58,6 +58,6 @@ export function createMeetingLoader({
     if (!events) return { kind: 'failed' };
     const meeting = selectNextMeeting(events, now);
     if (!meeting) return { kind: 'empty' };
-    return { kind: 'ready', meeting, departure: await getDeparture(meeting, mapsGrant.isEnabled) };
+    return { kind: 'ready', meeting, departure: await getDeparture(meeting, isMapsEnabled) };
   };
 }

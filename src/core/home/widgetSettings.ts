@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Setting } from '../settings/SettingsService';
 import { citySchema } from '../weather/Weather';
 
-export const widgetTypeSchema = z.enum(['needs_you', 'next_meeting', 'weather', 'prices', 'tasks']);
+const widgetTypeSchema = z.enum(['needs_you', 'next_meeting', 'weather', 'prices', 'tasks']);
 const widgetSchema = z.object({ type: widgetTypeSchema, size: z.enum(['small', 'wide']) });
 const weatherPlaceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('current_location') }),

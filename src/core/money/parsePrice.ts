@@ -48,7 +48,7 @@ function findMarkedNumber(text: string): { numberText: string; marker: string } 
  * Returns a decimal such as "1299.00". Three final digits are a thousands group, unless the
  * currency has three decimal digits, another separator precedes them or the integer part is zero.
  */
-export function toDecimal(numberText: string, exponent = 2): string {
+function toDecimal(numberText: string, exponent = 2): string {
   const [, integerText = numberText, separator = '', finalDigits = ''] =
     /^(.*)([.,٫]) ?(\d+)$/.exec(numberText) ?? [];
   const isGroup =

@@ -1,6 +1,6 @@
 import type { Clock } from '../device/Clock';
 
-export const INACTIVITY_TIMEOUT_MS = 60_000;
+const INACTIVITY_TIMEOUT_MS = 60_000;
 
 export interface InactivityTimeout {
   /** Aborts when the parent signal aborts, when the timeout expires, and on `dispose`. */

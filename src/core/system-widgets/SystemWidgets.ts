@@ -24,6 +24,7 @@ export type WidgetTimeline = { startsAt: number; content: WidgetContent }[];
 
 /** The widgets on the phone's own home screen. */
 export interface SystemWidgets {
+  isWidgetPlaced(name: SystemWidgetName): Promise<boolean>;
   updateWidget(name: SystemWidgetName, timeline: WidgetTimeline): Promise<void>;
 }
 

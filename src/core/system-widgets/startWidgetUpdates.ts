@@ -1,4 +1,4 @@
-import { distinctUntilChanged, map, Subscription, type Observable } from 'rxjs';
+import { distinctUntilChanged, map, Subscription, switchMap, type Observable } from 'rxjs';
 import { createSerialQueue } from '../database/createSerialQueue';
 import type { DevicePlatform } from '../device/DevicePlatform';
 import type { HomeService } from '../home/HomeService';
@@ -20,7 +20,9 @@ export interface WidgetUpdates {
 
 /** Writes a widget only when its content changes, because the system limits refreshes. */
 export function startWidgetUpdates(dependencies: {
-  platform: Pick<DevicePlatform, 'clock' | 'locale'> & { systemWidgets: SystemWidgets };
+  platform: Pick<DevicePlatform, 'clock' | 'locale' | 'appLifecycle'> & {
+    systemWidgets: SystemWidgets;
+  };
   home: HomeService;
 }): WidgetUpdates {
   const { home, platform } = dependencies;
@@ -32,9 +34,13 @@ export function startWidgetUpdates(dependencies: {
 
   const timelines: Record<SystemWidgetName, Observable<WidgetTimeline>> = {
     NeedsYou: home.observeNeedsYou().pipe(map(createNeedsYouTimeline)),
-    NextMeeting: home
-      .observeNextMeeting()
-      .pipe(map((state) => createMeetingTimeline(state, { locale, zone: clock.getTimeZone() }))),
+    // The user's position goes to a routing service only for a widget that someone can see.
+    NextMeeting: platform.appLifecycle.isActive$.pipe(
+      switchMap(() => systemWidgets.isWidgetPlaced('NextMeeting').catch(() => false)),
+      distinctUntilChanged(),
+      switchMap((isPlaced) => home.observeNextMeeting({ shouldEstimateTravel: isPlaced })),
+      map((state) => createMeetingTimeline(state, { locale, zone: clock.getTimeZone() })),
+    ),
     FollowedPrices: home
       .observeFollowedPrices()
       .pipe(map((tasks) => createPricesTimeline(tasks, locale))),

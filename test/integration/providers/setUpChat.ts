@@ -6,7 +6,7 @@ import { isRunActive, type Run } from '../../../src/core/runs/Run';
 import { createTestServices } from '../../support/createTestServices';
 import { waitForRun } from '../../support/waitForRun';
 
-export function getRunId(result: SendResult): string {
+function getRunId(result: SendResult): string {
   if (!('runId' in result)) throw new Error(`Expected a run, received ${result.kind}`);
   return result.runId;
 }

@@ -43,7 +43,7 @@ export function selectElements(element: XmlElement, ...localNames: string[]): Xm
   );
 }
 
-export function findDescendants(element: XmlElement, localName: string): XmlElement[] {
+function findDescendants(element: XmlElement, localName: string): XmlElement[] {
   return DomUtils.findAll((descendant) => getLocalName(descendant) === localName, element.children);
 }
 

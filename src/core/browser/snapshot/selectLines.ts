@@ -2,9 +2,9 @@ import type { SnapshotLine } from './createSnapshotLines';
 import { estimateTokenCount } from './estimateTokenCount';
 import { RANKS } from './rankItems';
 
-export const SNAPSHOT_TOKEN_LIMIT = 900;
+const SNAPSHOT_TOKEN_LIMIT = 900;
 /** Dialogs and form fields may exceed the limit, because a missing field fails the job. */
-export const MAX_SNAPSHOT_TOKEN_COUNT = 3000;
+const MAX_SNAPSHOT_TOKEN_COUNT = 3000;
 /** Enough for a calendar of two months. */
 const MAX_URGENT_TOKEN_COUNT = 1200;
 /** The page's lead keeps this share even when fields have used the whole limit. */

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { createElement } from 'react';
 import {
+  getWidgetInfo,
   registerWidgetTaskHandler,
   requestWidgetUpdate,
   type WidgetInfo,
@@ -40,6 +41,7 @@ export function createSystemWidgets(): SystemWidgets {
     if (task.widgetAction !== 'WIDGET_DELETED') task.renderWidget(renderWidget(task.widgetInfo));
   });
   return {
+    isWidgetPlaced: async (name) => (await getWidgetInfo(name)).length > 0,
     async updateWidget(name, timeline) {
       getTimelineFile(name).write(JSON.stringify(timeline));
       await requestWidgetUpdate({ widgetName: name, renderWidget });
