@@ -38,9 +38,12 @@ export function formatAccessoryValue(property: AccessoryProperty, value: number 
   return [...definition.states, ...(definition.reportedStates ?? [])][value] ?? 'unknown';
 }
 
-/** Returns for example "Brightness: 40%". */
+/** Returns for example "Brightness: 40%", or "Locked" for a state that names its property. */
 export function describeAccessoryValue(property: AccessoryProperty, value: number | null): string {
-  return `${PROPERTIES[property].label}: ${formatAccessoryValue(property, value)}`;
+  const text = formatAccessoryValue(property, value);
+  return (property === 'lock' || property === 'door') && text !== 'unknown'
+    ? text.charAt(0).toUpperCase() + text.slice(1)
+    : `${PROPERTIES[property].label}: ${text}`;
 }
 
 /** Throws an error that names the accepted values. */
