@@ -1,18 +1,24 @@
 import { appendFileSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { integrationNameSchema } from '../../src/core/integrations/integrationGrants';
 import { launchChromiumBrowser } from '../browser/launchChromiumBrowser';
 import { startDemoSites } from '../sites/startDemoSites';
 import { createFileModel } from './createFileModel';
 import { loadFixtureSite } from './loadFixtureSite';
 import { runUnattendedChat } from './runUnattendedChat';
 
-const USAGE = 'Usage: play:model --directory DIRECTORY [--site HOST=PATH ...] MESSAGE';
+const USAGE =
+  'Usage: play:model --directory DIRECTORY [--site HOST=PATH ...] [--integrations] MESSAGE';
 
 /** Runs one chat in which a person or another program writes the model's replies. */
 async function playModel(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { directory: { type: 'string' }, site: { type: 'string', multiple: true } },
+    options: {
+      directory: { type: 'string' },
+      site: { type: 'string', multiple: true },
+      integrations: { type: 'boolean' },
+    },
     allowPositionals: true,
   });
   const userText = positionals.join(' ');
@@ -34,6 +40,7 @@ async function playModel(): Promise<void> {
     const { run, steps } = await runUnattendedChat({
       browser,
       userText,
+      integrationNames: values.integrations ? integrationNameSchema.options : [],
       createReply,
       onPrompt: logLine,
     });

@@ -2,6 +2,7 @@ import { concatMap, distinctUntilChanged, filter, firstValueFrom } from 'rxjs';
 import { createServices } from '../../src/app/createServices';
 import type { Browser } from '../../src/core/browser/Browser';
 import type { FileStorage } from '../../src/core/device/DevicePlatform';
+import type { IntegrationName } from '../../src/core/integrations/integrationGrants';
 import type { ModelBackend } from '../../src/core/models/ModelBackend';
 import type { ModelRequest } from '../../src/core/models/ModelClient';
 import { isRunActive, type Run } from '../../src/core/runs/Run';
@@ -9,6 +10,7 @@ import type { RunService } from '../../src/core/runs/RunService';
 import type { RunStep } from '../../src/core/runs/RunStep';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createNodeSqliteDriver } from '../fakes/createNodeSqliteDriver';
+import { withFakeWeather } from '../fakes/withFakeWeather';
 import { createScriptedModelClient } from '../model/createScriptedModelClient';
 import { createScriptedProviderFetch } from '../model/createScriptedProviderFetch';
 import type { ReplyPart } from '../model/replyBuilders';
@@ -17,6 +19,8 @@ import { loadSampleProfile } from '../sample-data/loadSampleProfile';
 export interface UnattendedChatOptions {
   browser: Browser;
   userText: string;
+  /** The integrations to turn on, each backed by its fake. */
+  integrationNames?: IntegrationName[];
   createReply(request: ModelRequest, fileStorage: FileStorage): Promise<ReplyPart[]>;
   /** Receives a description of each prompt for the user and of its automatic answer. */
   onPrompt?(description: string): void;
@@ -71,8 +75,10 @@ async function answerPrompt(runs: RunService, { id, prompt, approvals }: Run): P
 export async function runUnattendedChat(
   options: UnattendedChatOptions,
 ): Promise<{ run: Run; steps: RunStep[] }> {
-  const { browser, userText, createReply, onPrompt } = options;
-  const device = createFakeDevice({ fetch: createScriptedProviderFetch() });
+  const { browser, userText, integrationNames = [], createReply, onPrompt } = options;
+  const device = createFakeDevice({
+    fetch: withFakeWeather(createScriptedProviderFetch(), Date.now),
+  });
   const modelBackend = createModelBackend((request) => createReply(request, device.fileStorage));
   const platform = { ...device, sqlite: createNodeSqliteDriver(), browser };
   const services = await createServices(platform, { modelBackend });
@@ -81,6 +87,7 @@ export async function runUnattendedChat(
     const provider = await providers.saveProvider({ kind: 'gemini', apiKey: 'unattended' });
     await providers.testProvider(provider.id);
     await loadSampleProfile(services);
+    for (const name of integrationNames) await services.integrationGrants.enableIntegration(name);
     const chat = await chats.createChat();
     const sent = await runs.sendMessage(chat.id, { text: userText, attachments: [] });
     if (sent.kind !== 'started') throw new Error(`sendMessage returned ${sent.kind}`);
