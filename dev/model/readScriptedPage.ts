@@ -33,7 +33,7 @@ export function readScriptedPage(toolCalls: Pick<CompletedToolCall, 'resultText'
     } else if (control) {
       page.controls = [...page.controls.filter(({ ref }) => ref !== control.ref), control];
     } else if (line.startsWith('Removed:')) {
-      page.controls = page.controls.filter(({ ref }) => !line.includes(`[${ref}]`));
+      page.controls = page.controls.filter(({ ref }) => !isRefRemoved(line, ref));
     } else {
       page.textLines.push(line);
     }
@@ -59,4 +59,10 @@ function parseControl(line: string): ScriptedControl | null {
     value: String(JSON.parse(value)),
     isDisabled: states.includes('disabled'),
   };
+}
+
+function isRefRemoved(removalLine: string, ref: number): boolean {
+  return [...removalLine.matchAll(/\[(\d+)(?:-(\d+))?\]/g)].some(
+    ([, firstRef, lastRef = firstRef]) => ref >= Number(firstRef) && ref <= Number(lastRef),
+  );
 }
