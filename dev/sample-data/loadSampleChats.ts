@@ -10,6 +10,12 @@ const SAMPLE_CHATS = [
       'This numbers every photo in the `photos` folder:\n\n```python\nfrom pathlib import Path\n\n# Sorted, so the order stays the same\nphotos = sorted(Path("photos").glob("*.jpg"))\nfor number, photo in enumerate(photos, 1):\n    photo.rename(photo.with_stem(f"coast-{number:03}"))\n```\n\nTry it on a copy first. See the [pathlib guide](https://docs.python.org/3/library/pathlib.html) for more.',
   },
   {
+    title: 'Boiler quotes compared',
+    question: 'Which of the three boiler quotes is best?',
+    reply:
+      '**Northside is cheapest** once the call-out fee is counted, and has the longest warranty.\n\n| Company | Total | Warranty |\n|---|---|---|\n| Northside | $1,840 | 5 years |\n| Harbor Heat | $1,965 | 2 years |\n| Warmline | $2,210 | 3 years |',
+  },
+  {
     title: 'Note to the landlord',
     question: 'Write a short note to my landlord about the dripping kitchen tap',
     reply:

@@ -1,7 +1,5 @@
-import { spawn } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { parse, resolve } from 'node:path';
-import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
@@ -15,32 +13,18 @@ import {
 } from './displayVariants';
 import { findAccessibilityProblems } from './findAccessibilityProblems';
 import type { ScreenshotFlow } from './ScreenshotFlow';
+import { spawnPreview } from './spawnPreview';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../artifacts/screenshots');
 const FLOW_DIRECTORY = resolve(__dirname, 'flows');
 const TRANSITION_DURATION_MS = 400;
 
-/** Starts a preview that stops when this process exits, and returns its URL. */
-async function spawnPreview(): Promise<string> {
-  const scriptPath = resolve(__dirname, '../server/startPreview.ts');
-  const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, '--port', '0'], {
-    env: { ...process.env, CI: '1' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  process.on('exit', () => child.kill());
-  for await (const line of createInterface(child.stdout)) {
-    const url = /Preview ready at (\S+)/.exec(line)?.[1];
-    if (!url) continue;
-    child.stdout.resume();
-    return url;
-  }
-  throw new Error('The preview exited before it was ready');
-}
-
 async function applyVariant(page: Page, variant: DisplayVariant): Promise<void> {
   await page.setViewportSize(variant.viewport);
-  await page.emulateMedia({ colorScheme: variant.colorScheme });
-  await page.evaluate((scale) => window.preview.display.fontScale$.next(scale), variant.fontScale);
+  await page.evaluate(({ colorScheme, fontScale }) => {
+    window.preview.display.colorScheme$.next(colorScheme);
+    window.preview.display.fontScale$.next(fontScale);
+  }, variant);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
 }
 

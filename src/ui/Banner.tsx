@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACING, TONE_COLORS, useTheme, type Tone } from './theme';
-import { useIsLargeText } from './useIsLargeText';
+import { useIsCompact } from './useIsCompact';
 
 interface BannerProps {
   tone: Tone;
@@ -16,7 +16,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, description, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const { foreground, background } = TONE_COLORS[tone];
   const actionButton = action && <Button {...action} variant="surface" size="small" />;
   return (
@@ -33,9 +33,9 @@ export function Banner({ tone, icon, title, description, action }: BannerProps):
           </Text>
           {description ? <Text variant="caption">{description}</Text> : null}
         </View>
-        {!isLargeText && actionButton}
+        {!isCompact && actionButton}
       </View>
-      {isLargeText && actionButton}
+      {isCompact && actionButton}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { SPACING, type Tone } from './theme';
+import { useIsLargeText } from './useIsLargeText';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -21,10 +22,11 @@ export function EmptyState({
   description,
   action,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size="large" />
-      <View style={styles.text}>
+      <View style={[styles.text, !isLargeText && styles.textMargins]}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -43,9 +45,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
-  text: { gap: SPACING.xs, maxWidth: 320 },
+  text: { gap: SPACING.xs },
+  textMargins: { maxWidth: 352, paddingHorizontal: SPACING.lg },
   action: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xl },
 });

@@ -1,19 +1,21 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { SIZE, SPACING, useTheme, type ColorName } from './theme';
+import { useIsCompact } from './useIsCompact';
 import { useIsLargeText } from './useIsLargeText';
 
-const MIN_INLINE_BADGE_WIDTH = 360;
+/** On a narrow screen a longer value moves below the title. */
+const MAX_COMPACT_VALUE_LENGTH = 8;
 
 export interface ListRowProps {
   title: string;
   subtitle?: string;
   /** The current value, shown on the right. */
   value?: string;
-  /** A `StatusPill`. It moves below the title when the row has no room for it. */
+  /** A `StatusPill` or a small `Button`. It moves below the title when the row has no room for it. */
   badge?: ReactNode;
   icon?: IconComponent;
   iconColor?: ColorName;
@@ -54,7 +56,7 @@ export function ListRow(props: ListRowProps): ReactElement {
 function ListRowContent({
   title,
   subtitle,
-  value,
+  value = '',
   badge,
   icon,
   iconColor,
@@ -67,10 +69,11 @@ function ListRowContent({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const isBadgeStacked = useWindowDimensions().width < MIN_INLINE_BADGE_WIDTH || isLargeText;
+  const isCompact = useIsCompact();
+  const isValueStacked = isLargeText || (isCompact && value.length > MAX_COMPACT_VALUE_LENGTH);
   const titleColor = isDestructive ? 'danger' : 'text';
   const valueText = value ? (
-    <Text color="textSecondary" style={!isLargeText && styles.value}>
+    <Text color="textSecondary" style={!isValueStacked && styles.value}>
       {value}
     </Text>
   ) : null;
@@ -87,11 +90,11 @@ function ListRowContent({
               {subtitle}
             </Text>
           ) : null}
-          {isLargeText && valueText}
-          {badge && isBadgeStacked ? <View style={styles.stackedBadge}>{badge}</View> : null}
+          {isValueStacked && valueText}
+          {badge && isCompact ? <View style={styles.stackedBadge}>{badge}</View> : null}
         </View>
-        {!isLargeText && valueText}
-        {!isBadgeStacked && badge}
+        {!isValueStacked && valueText}
+        {!isCompact && badge}
         {trailing}
         {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
       </View>

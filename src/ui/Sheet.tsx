@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   handle: { alignSelf: 'center', width: 38, height: 5, borderRadius: RADIUS.full },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -9,8 +9,11 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** At a larger scale one word of a display heading exceeds a 320-point screen. */
-const MAX_DISPLAY_FONT_SCALE = 1.4;
+/** At a larger scale one word of a heading exceeds a 320-point screen. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  display: 1.4,
+  title: 1.6,
+};
 
 export function Text({
   variant = 'body',
@@ -23,7 +26,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

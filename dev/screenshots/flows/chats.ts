@@ -30,6 +30,7 @@ export const runFlow: ScreenshotFlow = async ({ page, loadSampleData }, capture)
   await capture('chat-deleted');
 
   await getButton(page, 'New chat').click();
+  await getButton(page, 'Chat options').waitFor();
   await sendMessage(page, 'Add oat milk to my shopping list');
   await getButton(page, APPROVE_LABEL).waitFor();
   await capture('tool-approval');

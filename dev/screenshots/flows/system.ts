@@ -1,4 +1,4 @@
-import { APPROVE_LABEL, CONSENT_LABEL } from '../../../test/acceptance/support/bookingActions';
+import { CONSENT_LABEL } from '../../../test/acceptance/support/bookingActions';
 import { getButton, getText, openTab } from '../../../test/acceptance/support/pageActions';
 import type { ScreenshotFlow } from '../ScreenshotFlow';
 
@@ -31,12 +31,12 @@ export const runFlow: ScreenshotFlow = async ({ page, control, loadSampleData },
   );
   await getButton(page, CONSENT_LABEL).waitFor();
   await goBack();
-  await capture('job-bar-waiting');
+  await capture('home-run-waiting');
   await openTab(page, 'Tasks');
+  await capture('job-bar-waiting');
   await getButton(page, /^Current job/).click();
+  await control((preview) => preview.networkCondition$.next('stalled'));
   await getButton(page, CONSENT_LABEL).click();
   await goBack();
   await capture('job-bar-working');
-  await getButton(page, /^Current job: Needs you/).click();
-  await getButton(page, APPROVE_LABEL).waitFor();
 };

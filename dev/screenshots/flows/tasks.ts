@@ -27,6 +27,7 @@ export const runFlow: ScreenshotFlow = async ({ page, control, loadSampleData },
   await getText(page, 'Notify me').scrollIntoViewIfNeeded();
   await capture('task-edit');
   await goBack();
+  await control(({ server }) => server.demoSites.shop.setPrice(3900));
   await getButton(page, 'Buy it for me').click();
   await getText(page, /Sign in yourself|Which size/)
     .first()

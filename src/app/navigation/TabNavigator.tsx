@@ -28,7 +28,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => (
         <>
-          <ActiveJobBar />
+          <ActiveJobBar isOnHome={props.state.routes[props.state.index]?.name === 'Home'} />
           <TabBar {...props} />
         </>
       )}

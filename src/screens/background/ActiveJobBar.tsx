@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRunTarget } from '../../core/background/getRunTarget';
 import { observeChatJobs } from '../../core/background/observeChatJobs';
+import { widgetsSetting } from '../../core/home/widgetSettings';
 import type { Run } from '../../core/runs/Run';
 import { Icon } from '../../ui/Icon';
 import { ScalePressable } from '../../ui/ScalePressable';
@@ -16,14 +17,21 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { describeRunStatus, getRunHost } from '../runs/describeRun';
 import { useObservable } from '../services/useObservable';
 import { useServices } from '../services/useServices';
+import { useSetting } from '../services/useSetting';
 
 /** The bar takes its height from every tab, so its text grows less than other text. */
 const MAX_FONT_SCALE = 1.4;
 
-/** Shows the job that most needs attention, above the tab bar. */
-export function ActiveJobBar(): ReactElement | null {
+/**
+ * Shows the job that most needs attention, above the tab bar. On Home it omits the jobs that the
+ * "Needs you" widget lists.
+ */
+export function ActiveJobBar({ isOnHome }: { isOnHome: boolean }): ReactElement | null {
   const { runs } = useServices();
-  const jobs = useObservable(() => observeChatJobs(runs), [runs]) ?? [];
+  const widgets = useSetting(widgetsSetting) ?? [];
+  const arePromptsListed = isOnHome && widgets.some(({ type }) => type === 'needs_you');
+  const allJobs = useObservable(() => observeChatJobs(runs), [runs]) ?? [];
+  const jobs = arePromptsListed ? allJobs.filter(({ prompt }) => !prompt) : allJobs;
   const run =
     jobs.find(({ prompt }) => prompt) ?? jobs.find(({ state }) => state === 'running') ?? jobs[0];
   return run ? <JobButton run={run} otherJobCount={jobs.length - 1} /> : null;

@@ -12,6 +12,8 @@ const CATEGORY_LABELS: Record<FileCategory, string> = {
   other: 'File',
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type DescribedFile = Pick<StoredFile, 'name' | 'sizeBytes'> & Partial<Pick<StoredFile, 'source'>>;
 
 function describeSource({ name, source }: DescribedFile, languageTag: string): string {
@@ -24,7 +26,6 @@ function describeSource({ name, source }: DescribedFile, languageTag: string): s
 /** "Spreadsheet · 3 rows · 7 KB" */
 export function describeFile(file: DescribedFile, languageTag: string): string {
   const label = CATEGORY_LABELS[getFileType(file.name).category];
-  return [label, describeSource(file, languageTag), formatFileSize(file.sizeBytes)]
-    .filter(Boolean)
-    .join(' · ');
+  const size = formatFileSize(file.sizeBytes).replace(' ', NO_BREAK_SPACE);
+  return [label, describeSource(file, languageTag), size].filter(Boolean).join(' · ');
 }

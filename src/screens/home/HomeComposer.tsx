@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Chat } from '../../core/chats/Chat';
+import { useIsCompact } from '../../ui/useIsCompact';
 import { Composer } from '../chats/composer/Composer';
 import { EMPTY_DRAFT } from '../chats/drafts';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -12,6 +13,7 @@ export function HomeComposer(): ReactElement {
   const { chats, runs } = useServices();
   const navigation = useAppNavigation();
   const reportFailure = useFailureToast();
+  const isCompact = useIsCompact();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
 
   async function createChat(): Promise<Chat> {
@@ -37,7 +39,7 @@ export function HomeComposer(): ReactElement {
   return (
     <Composer
       draft={draft}
-      placeholder="What should I take care of?"
+      placeholder={isCompact ? 'Ask anything' : 'What should I take care of?'}
       onChange={setDraft}
       onSend={() => reportFailure(startChat(), 'Couldn’t send your message. Try again.')}
     />

@@ -33,7 +33,7 @@ export function IntegrationRow({ name, isEnabled, systemStatus }: NamedGrant): R
         title={label}
         subtitle="Off, because access isn’t allowed"
         leading={<IconTile icon={icon} tone="warning" />}
-        trailing={
+        badge={
           <Button
             label="Settings"
             aria-label={`Allow ${label} in system settings`}

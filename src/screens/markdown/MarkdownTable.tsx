@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { getColumnAlignments } from './getColumnAlignments';
 import { MarkdownSpans } from './MarkdownSpans';
 
 const CHARACTER_WIDTH = 8.5;
@@ -49,6 +50,7 @@ export function MarkdownTable({ table }: { table: Tokens.Table }): ReactElement 
   const { fontScale } = useWindowDimensions();
   const [containerWidth, setContainerWidth] = useState(0);
   const columnWidths = computeColumnWidths(table, fontScale, containerWidth);
+  const alignments = getColumnAlignments(table);
   return (
     <View
       onLayout={(event) => setContainerWidth(event.nativeEvent.layout.width)}
@@ -66,17 +68,20 @@ export function MarkdownTable({ table }: { table: Tokens.Table }): ReactElement 
               ]}
             >
               {cells.map((cell, columnIndex) => (
-                <Text
+                <View
                   key={columnIndex}
                   role={cell.header ? 'columnheader' : 'cell'}
-                  variant="small"
-                  weight={cell.header ? 'semibold' : 'regular'}
-                  color={cell.header ? 'textSecondary' : 'text'}
-                  align={cell.align ?? undefined}
                   style={[styles.cell, { width: columnWidths[columnIndex] }]}
                 >
-                  <MarkdownSpans tokens={cell.tokens} />
-                </Text>
+                  <Text
+                    variant="small"
+                    weight={cell.header ? 'semibold' : 'regular'}
+                    color={cell.header ? 'textSecondary' : 'text'}
+                    align={alignments[columnIndex]}
+                  >
+                    <MarkdownSpans tokens={cell.tokens} />
+                  </Text>
+                </View>
               ))}
             </View>
           ))}

@@ -77,9 +77,7 @@ function ToolServerForm({ stored }: { stored: ToolServer | undefined }): ReactEl
         control={control}
         name="token"
         label="Access token (optional)"
-        placeholder={
-          stored?.url === url ? 'Leave empty to keep it' : 'Paste it, if the server needs one'
-        }
+        placeholder={stored?.url === url ? 'Leave empty to keep it' : 'Paste the token'}
         onSubmitEditing={submitForm}
       />
     </Screen>

@@ -12,8 +12,8 @@ async function submitEmail(email: string): Promise<Services> {
   return services;
 }
 
-test('shows an inline error for a malformed email', async () => {
-  await submitEmail('sam@');
+test.each(['sam@', 'sam@example'])('shows an inline error for the email %s', async (email) => {
+  await submitEmail(email);
 
   expect(await screen.findByText('Enter an email like sam@example.com')).toBeTruthy();
 });

@@ -26,9 +26,7 @@ export function ProviderFields({ providerForm }: { providerForm: ProviderForm })
   const isOwnServer = kind === 'custom_openai';
   const openUrl = useOpenUrl();
   const isAddressChanged = baseUrl !== form.formState.defaultValues?.baseUrl;
-  const storedKeyPlaceholder = isAddressChanged
-    ? 'New address. Paste the key again'
-    : 'Paste a key to replace the saved one';
+  const storedKeyPlaceholder = isAddressChanged ? 'Paste the key again' : 'Paste a new key';
   return (
     <>
       {!providerId && <ProviderKindGrid value={kind} onChange={providerForm.selectKind} />}

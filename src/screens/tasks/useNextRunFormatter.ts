@@ -3,7 +3,7 @@ import type { Task } from '../../core/tasks/Task';
 import { useDateFormatter } from '../services/useDateFormatter';
 import { useNow } from '../services/useNow';
 
-/** Returns a function that gives "Tomorrow, 9 AM" or "Next: Tomorrow", "Due now" or "Paused". */
+/** Returns a function that gives "Tomorrow, 9 AM" or "Next at 6 PM", "Due now" or "Paused". */
 export function useNextRunFormatter(
   format: 'day_and_time' | 'day' = 'day_and_time',
 ): (task: Task) => string {
@@ -12,7 +12,10 @@ export function useNextRunFormatter(
   return ({ isEnabled, isAwaitingKey, nextRunAt }) => {
     if (!isEnabled) return isAwaitingKey ? 'Needs your key' : 'Paused';
     if (nextRunAt <= now) return 'Due now';
-    if (format === 'day') return `Next: ${formatDay(nextRunAt, now)}`;
-    return `${formatDay(nextRunAt, now)}, ${formatShortTime(toDateTime(nextRunAt))}`;
+    const nextRun = toDateTime(nextRunAt);
+    const day = formatDay(nextRunAt, now);
+    const time = formatShortTime(nextRun);
+    if (format === 'day_and_time') return `${day}, ${time}`;
+    return nextRun.hasSame(toDateTime(now), 'day') ? `Next at ${time}` : `Next: ${day}`;
   };
 }

@@ -91,16 +91,15 @@ function TableRow({ kind, columns, cells }: TableRowProps): ReactElement {
   return (
     <View role="row" style={[styles.row, kind !== 'header' && styles.separator, colorStyle]}>
       {columns.map(({ width, align, formatCell }, index) => (
-        <Text
+        <View
           key={index}
           role={kind === 'header' ? 'columnheader' : 'cell'}
-          variant="small"
-          weight={kind === 'body' ? 'regular' : 'semibold'}
-          align={align}
           style={[styles.cell, { width }]}
         >
-          {formatCell(cells[index] ?? null)}
-        </Text>
+          <Text variant="small" weight={kind === 'body' ? 'regular' : 'semibold'} align={align}>
+            {formatCell(cells[index] ?? null)}
+          </Text>
+        </View>
       ))}
     </View>
   );

@@ -4,6 +4,7 @@ import type { NeedsYouItem } from '../../../core/home/HomeService';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import { useIsLargeText } from '../../../ui/useIsLargeText';
 import { getTargetAction } from '../../navigation/getTargetAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -13,16 +14,21 @@ import { useServices } from '../../services/useServices';
 import { WidgetCard, WidgetMessage, WidgetSkeleton, type WidgetProps } from './WidgetCard';
 
 const COUNTDOWN_INTERVAL_MS = 15_000;
+/** On a narrow screen the button moves below a longer title. */
+const MAX_COMPACT_TITLE_LENGTH = 24;
 
 export function NeedsYouWidget({ widget }: WidgetProps): ReactElement {
   const { home } = useServices();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const items = useObservable(() => home.observeNeedsYou(), [home]);
   if (!items) return <WidgetSkeleton widget={widget} />;
   const [firstItem] = items;
   if (!firstItem) return <WidgetMessage widget={widget} message="Nothing needs you right now" />;
   const openItem = ({ target }: NeedsYouItem): void => navigation.dispatch(getTargetAction(target));
+  const isStacked = ({ title }: NeedsYouItem): boolean =>
+    isLargeText || (isCompact && title.length > MAX_COMPACT_TITLE_LENGTH);
 
   if (widget.size === 'small') {
     return (
@@ -39,7 +45,7 @@ export function NeedsYouWidget({ widget }: WidgetProps): ReactElement {
   return (
     <WidgetCard widget={widget} isUrgent>
       {items.map((item) => (
-        <View key={item.id} style={isLargeText ? styles.stackedRow : styles.row}>
+        <View key={item.id} style={isStacked(item) ? styles.stackedRow : styles.row}>
           <ItemText item={item} />
           <Button
             label={item.actionLabel}

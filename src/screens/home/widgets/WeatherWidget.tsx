@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatShortTime } from '../../../core/tasks/describeTask';
 import {
@@ -23,9 +23,17 @@ export function WeatherWidget({ widget }: WidgetProps): ReactElement {
   const { home } = useServices();
   const navigation = useAppNavigation();
   const state = useObservable(() => home.observeWeather(), [home]);
+  const [hasRetried, setHasRetried] = useState(false);
   const placeAction = {
     label: 'Choose a place',
     onPress: () => navigation.navigate('WeatherPlace'),
+  };
+  const retryAction = {
+    label: 'Try again',
+    onPress(): void {
+      setHasRetried(true);
+      home.refreshWidgets();
+    },
   };
   switch (state?.kind) {
     case undefined:
@@ -50,8 +58,13 @@ export function WeatherWidget({ widget }: WidgetProps): ReactElement {
         />
       );
     case 'failed':
+      // A second failure can mean that the phone has no location fix, which a city avoids.
       return (
-        <WidgetMessage widget={widget} message="Couldn’t get the weather." action={placeAction} />
+        <WidgetMessage
+          widget={widget}
+          message="Couldn’t get the weather."
+          action={hasRetried ? placeAction : retryAction}
+        />
       );
     case 'ready':
       return (
