@@ -6,8 +6,6 @@ import { EXPORT_DIRECTORY } from '../device/storageDirectories';
 import type { FilePlatform } from '../files/FilePlatform';
 import { MAX_BACKUP_BYTES, type Backup } from './Backup';
 import { BackupError } from './BackupError';
-import { createBackupArchive } from './createBackupArchive';
-import { parseBackupArchive } from './parseBackupArchive';
 
 export interface BackupService {
   /** Opens the share sheet with a new backup. Rejects with `BackupError` when it is too large. */
@@ -22,11 +20,13 @@ interface Dependencies {
   platform: DevicePlatform & FilePlatform;
 }
 
+/** The archive modules load on first use, because fflate builds its tables when it is evaluated. */
 export function createBackupService({ database, chats, platform }: Dependencies): BackupService {
   const { clock, fileStorage, externalFiles } = platform;
   return {
     async shareBackup() {
       await chats.completePendingDeletions();
+      const { createBackupArchive } = await import('./createBackupArchive');
       const archive = await createBackupArchive({ database, platform });
       const date = DateTime.fromMillis(clock.getNow(), { zone: clock.getTimeZone() }).toISODate();
       const name = `Ai Task Agent backup ${date}.zip`;
@@ -43,6 +43,7 @@ export function createBackupService({ database, chats, platform }: Dependencies)
       try {
         const sizeBytes = await externalFiles.getSizeBytes(file.uri);
         if (sizeBytes > MAX_BACKUP_BYTES) throw new BackupError('file_too_large');
+        const { parseBackupArchive } = await import('./parseBackupArchive');
         return await parseBackupArchive(
           await externalFiles.readBytes(file.uri),
           platform.cryptography,

@@ -8,13 +8,18 @@ interface Dependencies {
   fileStorage: FileStorage;
 }
 
-export async function deleteRun(
+/** Deletes in bulk, because each deletion statement ends with a checkpoint of the journal. */
+export async function deleteRuns(
   { database, fileStorage }: Dependencies,
-  runId: string,
+  runIds: string[],
 ): Promise<void> {
-  await fileStorage.deletePath(`screenshots/${runId}`);
-  await database.run_steps.find({ selector: { runId } }).remove();
-  await (await database.runs.findOne(runId).exec())?.incrementalRemove();
+  for (const runId of runIds) await fileStorage.deletePath(`screenshots/${runId}`);
+  await database.run_steps.find({ selector: { runId: { $in: runIds } } }).remove();
+  await database.runs.find({ selector: { id: { $in: runIds } } }).incrementalRemove();
+}
+
+export function deleteRun(dependencies: Dependencies, runId: string): Promise<void> {
+  return deleteRuns(dependencies, [runId]);
 }
 
 /** The message at `firstIndex` keeps its attachments, because it is about to be sent again. */
@@ -31,7 +36,7 @@ export async function deleteOrphanedRecords(
       if (part.kind === 'attachment') await dependencies.fileStorage.deletePath(part.path);
     }
   }
-  for (const runId of orphanedRunIds) await deleteRun(dependencies, runId);
+  await deleteRuns(dependencies, [...orphanedRunIds]);
 }
 
 /** The chat record goes last, so that an interrupted deletion stays visible and can be repeated. */
@@ -47,9 +52,11 @@ export async function deleteChatRecords(
   for (const { path } of [...attachments, ...chat.draft.attachments]) {
     await fileStorage.deletePath(path);
   }
-  for (const run of await database.runs.find({ selector: { chatId } }).exec()) {
-    await deleteRun({ database, fileStorage }, run.id);
-  }
+  const runs = await database.runs.find({ selector: { chatId } }).exec();
+  await deleteRuns(
+    { database, fileStorage },
+    runs.map(({ id }) => id),
+  );
   await database.files.find({ selector: { chatId } }).incrementalPatch({ chatId: null });
   await fileStorage.deletePath(EXPORT_DIRECTORY);
   await messageQuery.remove();

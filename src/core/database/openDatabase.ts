@@ -19,6 +19,16 @@ function createPendingDeletionIndex(database: Database): Promise<void> {
   );
 }
 
+/** Covers the sum that precedes each paid model request, so that the sum parses no row. */
+function createCostIndex(database: Database): Promise<void> {
+  const table = getTableName(database.audit_events);
+  const cost = compileField('costMicros', 'id');
+  return (database.storage as SqliteStorage).executeScript(
+    `CREATE INDEX IF NOT EXISTS "${table}_costMicros"
+      ON "${table}" (${compileField('createdAt', 'id')}, ${cost}) WHERE ${cost} IS NOT NULL`,
+  );
+}
+
 /** Opens the app's database and completes pending migrations. `close()` releases the file. */
 export async function openDatabase(
   dependencies: {
@@ -36,6 +46,7 @@ export async function openDatabase(
   try {
     await createFullTextIndex(database, getTableName(database.messages));
     await createPendingDeletionIndex(database);
+    await createCostIndex(database);
   } catch (error) {
     await database.close();
     throw error;

@@ -41,6 +41,16 @@ function queryProviders(database: Database, range: TimeRange): Promise<ProviderS
   return querySql(database, sql, range);
 }
 
+/** Its expressions must match those of `createCostIndex`. */
+async function queryCostMicros(database: Database, range: TimeRange): Promise<number> {
+  const sql = `SELECT total(json_extract(data, '$.costMicros')) AS costMicros
+    FROM "${getTableName(database.audit_events)}"
+    WHERE json_extract(data, '$.createdAt') BETWEEN ? AND ?
+      AND json_extract(data, '$.costMicros') IS NOT NULL`;
+  const [row] = await querySql<{ costMicros: number }>(database, sql, range);
+  return row?.costMicros ?? 0;
+}
+
 function queryTasks(database: Database, range: TimeRange): Promise<TaskSpending[]> {
   const sql = `SELECT data ->> 'taskId' AS taskId, data ->> 'goal' AS goal,
       count(*) AS runCount, ${TOTAL_COLUMNS}
@@ -85,9 +95,7 @@ export function createSpendingService({
     async isLimitReached() {
       const limitMicros = await settings.getSetting(monthlyLimitSetting);
       if (limitMicros === null) return false;
-      return (
-        sumTotals(await queryProviders(database, getMonthRange(clock, 0))).costMicros >= limitMicros
-      );
+      return (await queryCostMicros(database, getMonthRange(clock, 0))) >= limitMicros;
     },
   };
 }

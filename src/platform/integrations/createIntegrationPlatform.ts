@@ -4,8 +4,7 @@ import { smartHomeModule } from '../../../modules/smart-home/src/SmartHomeModule
 import type { IntegrationPlatform } from '../../core/integrations/IntegrationPlatform';
 import { createContacts } from './createContacts';
 import { createDirectoryAccess } from './createDirectoryAccess';
-import { createHealthConnectStore } from './createHealthConnectStore';
-import { createHealthKitStore } from './createHealthKitStore';
+import { createLazyHealthStore } from './createLazyHealthStore';
 import { createMusicPlayer } from './createMusicPlayer';
 import { createOnDeviceModel } from './createOnDeviceModel';
 import { createReminders } from './createReminders';
@@ -21,7 +20,11 @@ export function createIntegrationPlatform(): IntegrationPlatform {
       searchPlaces: (query, { latitude, longitude }) =>
         placeSearch.searchPlaces(query, latitude, longitude),
     },
-    health: isIos ? createHealthKitStore() : createHealthConnectStore(),
+    health: createLazyHealthStore(async () =>
+      isIos
+        ? (await import('./createHealthKitStore')).createHealthKitStore()
+        : (await import('./createHealthConnectStore')).createHealthConnectStore(),
+    ),
     music: createMusicPlayer(),
     smartHome: smartHomeModule,
     directoryAccess: createDirectoryAccess(),
