@@ -24,9 +24,11 @@ export interface FakeTaskPlatform extends TaskPlatform {
   readonly backgroundScheduler: FakeBackgroundScheduler;
 }
 
-function createFakeNotificationCenter(permission: FakePermission): FakeNotificationCenter {
+function createFakeNotificationCenter(
+  permission: FakePermission,
+  pendingTarget$: BehaviorSubject<NavigationTarget | null>,
+): FakeNotificationCenter {
   const notifications$ = new BehaviorSubject<LocalNotification[]>([]);
-  const pendingTarget$ = new BehaviorSubject<NavigationTarget | null>(null);
   const listOthers = (notificationId: string): LocalNotification[] =>
     notifications$.value.filter(({ id }) => id !== notificationId);
   return {
@@ -56,9 +58,12 @@ function createFakeBackgroundScheduler(): FakeBackgroundScheduler {
   };
 }
 
-export function createFakeTaskPlatform(permission = createFakePermission()): FakeTaskPlatform {
+export function createFakeTaskPlatform(
+  permission = createFakePermission(),
+  pendingTarget$ = new BehaviorSubject<NavigationTarget | null>(null),
+): FakeTaskPlatform {
   return {
-    notificationCenter: createFakeNotificationCenter(permission),
+    notificationCenter: createFakeNotificationCenter(permission, pendingTarget$),
     backgroundScheduler: createFakeBackgroundScheduler(),
   };
 }

@@ -14,6 +14,8 @@ export interface ScriptedTurn {
   laterUserTexts: string[];
   /** Oldest first. */
   toolCalls: CompletedToolCall[];
+  /** True for the first reply after Continue or Retry, when the earlier run's page is closed. */
+  isResumed: boolean;
   tools: readonly ToolDeclaration[];
   request: ModelRequest;
 }

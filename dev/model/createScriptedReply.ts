@@ -1,4 +1,6 @@
 import type { ModelMessage, ModelRequest } from '../../src/core/models/ModelClient';
+import { CONTINUE_NOTICE } from '../../src/core/runs/createRunStarters';
+import { describeUnfinishedCall } from '../../src/core/runs/unfinishedCalls';
 import { buildText, type ReplyPart } from './replyBuilders';
 import type { CompletedToolCall } from './Scenario';
 import { SCENARIOS } from './scenarios/scenarios';
@@ -14,6 +16,7 @@ export function createScriptedReply(request: ModelRequest): ReplyPart[] {
       userText,
       laterUserTexts: userTexts.slice(index + 1),
       toolCalls: listToolCalls(messages),
+      isResumed: JSON.stringify(messages.at(-1)).includes(CONTINUE_NOTICE),
       tools: request.tools,
       request,
     });
@@ -51,11 +54,15 @@ function getUserText(message: ModelMessage): string {
 function listToolCalls(messages: readonly ModelMessage[]): CompletedToolCall[] {
   const parts = messages.flatMap((message) => message.parts);
   const results = parts.filter((part) => part.kind === 'tool_result');
-  return parts
-    .filter((part) => part.kind === 'tool_call')
-    .map(({ toolName, inputJson }, index) => ({
-      toolName,
-      inputJson,
-      resultText: results[index]?.text ?? '',
-    }));
+  return (
+    parts
+      .filter((part) => part.kind === 'tool_call')
+      .map(({ toolName, inputJson }, index) => ({
+        toolName,
+        inputJson,
+        resultText: results[index]?.text ?? '',
+      }))
+      // A call that the end of a run cut short is made again.
+      .filter(({ resultText }) => resultText !== describeUnfinishedCall({ kind: 'interrupted' }))
+  );
 }

@@ -8,6 +8,8 @@ import type { Task } from '../../src/core/tasks/Task';
 import { addUsage, NO_USAGE, type TaskCheck } from '../../src/core/tasks/TaskCheck';
 import { TRAIL_RUNNERS_URL } from '../sites/shop/products';
 
+/** The latest price of the trail runners, which the demo shop must also show. */
+export const SAMPLE_PRICE_MINOR = 3900;
 const DAY_MS = 86_400_000;
 const MODEL_USAGE = { tokenCount: 4200, costMicros: 2100 };
 
@@ -46,7 +48,7 @@ const SAMPLE_TASKS: SampleTask[] = [
       4500,
       { state: 'skipped', summary: 'Skipped, no connection' },
       4500,
-      3900,
+      SAMPLE_PRICE_MINOR,
     ],
   },
   {

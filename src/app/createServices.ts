@@ -71,6 +71,7 @@ async function composeServices(
     clock,
     cryptography,
     biometrics,
+    connectivity: platform.connectivity,
     toolSources: [
       browserTools,
       async () => [createTaskTool({ tasks, locale: platform.locale })],

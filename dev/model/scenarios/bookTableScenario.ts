@@ -24,7 +24,9 @@ export const bookTableScenario: Scenario = {
   createReply(turn) {
     const { toolCalls } = turn;
     const lastCall = toolCalls.at(-1);
-    if (!lastCall) return [buildToolCall('search_web', { query: 'Osteria Luna reservations' })];
+    const searchReply = [buildToolCall('search_web', { query: 'Osteria Luna reservations' })];
+    if (!lastCall) return searchReply;
+    if (turn.isResumed) return reportConfirmation(readScriptedPage(toolCalls), turn) ?? searchReply;
     if (lastCall.toolName === 'search_web' || CHANGE_NOTE.test(lastCall.resultText)) {
       return openFirstResult(turn);
     }
@@ -58,7 +60,7 @@ export const bookTableScenario: Scenario = {
 };
 
 function openFirstResult({ toolCalls }: ScriptedTurn): ReplyPart[] {
-  const searchCall = toolCalls.find(({ toolName }) => toolName === 'search_web');
+  const searchCall = toolCalls.findLast(({ toolName }) => toolName === 'search_web');
   const url = /^https?:\/\/\S+$/m.exec(searchCall?.resultText ?? '')?.[0];
   return url
     ? [buildToolCall('open_page', { url })]

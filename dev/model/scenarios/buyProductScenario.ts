@@ -4,7 +4,7 @@ import { buildActions, buildText, buildToolCall, type ReplyPart } from '../reply
 import type { Scenario, ScriptedTurn } from '../Scenario';
 import { buildFieldActions } from './buildFieldActions';
 
-const MAX_TOOL_CALL_COUNT = 16;
+const MAX_TOOL_CALL_COUNT = 30;
 const CONTACT_FIELDS = [
   { name: /full name/i, profileField: 'fullName', question: 'What name is the order for?' },
   { name: /^email$/i, profileField: 'email', question: 'Which email should get the receipt?' },
@@ -16,10 +16,9 @@ export const buyProductScenario: Scenario = {
   createReply(turn) {
     const { userText, toolCalls } = turn;
     const lastResultText = toolCalls.at(-1)?.resultText;
-    if (lastResultText === undefined) {
-      const url = /https?:\/\/\S*[^\s.,]/.exec(userText)?.[0] ?? TRAIL_RUNNERS_URL;
-      return [buildToolCall('open_page', { url })];
-    }
+    const url = /https?:\/\/\S*[^\s.,]/.exec(userText)?.[0] ?? TRAIL_RUNNERS_URL;
+    if (lastResultText === undefined) return [buildToolCall('open_page', { url })];
+    if (turn.isResumed) return resumePurchase(turn, url);
     if (lastResultText.includes('Read the page again')) return [buildToolCall('read_page', {})];
 
     const page = readScriptedPage(toolCalls);
@@ -35,6 +34,15 @@ export const buyProductScenario: Scenario = {
     return nextReply ?? [buildText('I stopped before the order was confirmed.')];
   },
 };
+
+/** Returns to the cart once the product is in it, so that it is not added twice. */
+function resumePurchase(turn: ScriptedTurn, productUrl: string): ReplyPart[] {
+  const isInCart = turn.toolCalls.some(({ resultText }) => resultText.includes('Page: Your cart'));
+  const url = isInCart ? new URL('/cart', productUrl).href : productUrl;
+  return (
+    reportOrder(readScriptedPage(turn.toolCalls), turn) ?? [buildToolCall('open_page', { url })]
+  );
+}
 
 function clickControl(page: ScriptedPage, role: string, name: RegExp): ReplyPart[] | null {
   const control = findControl(page, role, name);
@@ -77,12 +85,15 @@ function handOverSecretField(page: ScriptedPage): ReplyPart[] | null {
   return field ? [buildActions({ action: 'hand_over', ref: field.ref })] : null;
 }
 
-function reportOrder(page: ScriptedPage, { toolCalls }: ScriptedTurn): ReplyPart[] | null {
+function reportOrder(
+  page: ScriptedPage,
+  { toolCalls, isResumed }: ScriptedTurn,
+): ReplyPart[] | null {
   const reference = /order number is ([\w-]+)/.exec(page.textLines.join('\n'))?.[1];
   if (!reference) return null;
   const hasReceipt = toolCalls.some(({ resultText }) => resultText.includes('is in Files'));
   const isJustConfirmed = toolCalls.at(-1)?.resultText.includes(`order number is ${reference}`);
-  if (!hasReceipt && isJustConfirmed) return clickControl(page, 'link', /receipt/i);
+  if (!hasReceipt && isJustConfirmed && !isResumed) return clickControl(page, 'link', /receipt/i);
   const receiptText = hasReceipt ? ' The receipt is in Files.' : '';
   return [buildText(`Your order **${reference}** is confirmed.${receiptText}`)];
 }

@@ -1,4 +1,6 @@
 import { DateTime } from 'luxon';
+import { INTEGRATION_LABELS } from '../../../src/core/integrations/Integration';
+import type { IntegrationName } from '../../../src/core/integrations/integrationGrants';
 import { buildText, buildToolCall, type ReplyPart } from '../replyBuilders';
 import type { Scenario, ScriptedTurn } from '../Scenario';
 
@@ -9,9 +11,9 @@ const MODEL_TIME_FORMAT = "yyyy-MM-dd'T'HH:mm";
 interface IntegrationScript {
   exampleRequest?: string;
   pattern: RegExp;
-  /** The tool that the script needs, and the name of its toggle. */
+  /** The tool that the script needs, and its integration. */
   toolName: string;
-  label: string;
+  name: IntegrationName;
   /** `results` are the texts of the calls so far, none of which failed. */
   createReply(results: string[], turn: ScriptedTurn): ReplyPart;
 }
@@ -20,23 +22,25 @@ function defineScenario({
   exampleRequest,
   pattern,
   toolName,
-  label,
+  name,
   createReply,
 }: IntegrationScript): Scenario {
+  const label = INTEGRATION_LABELS[name];
   return {
     exampleRequest,
     isMatch: (userText) => pattern.test(userText),
     createReply(turn) {
       if (!hasTool(turn, toolName)) {
         return [
-          buildText(
-            `I need **${label}** for that. Turn it on in Settings, under Integrations, and ask again.`,
-          ),
+          requestIntegration(turn, name) ??
+            buildText(
+              `I need **${label}** for that. You can turn it on in Settings, under Integrations.`,
+            ),
         ];
       }
-      const results = turn.toolCalls.map(({ resultText }) =>
-        resultText.replace(/<\/?untrusted>/g, '').trim(),
-      );
+      const results = turn.toolCalls
+        .filter((call) => call.toolName !== 'enable_integration')
+        .map(({ resultText }) => resultText.replace(/<\/?untrusted>/g, '').trim());
       const lastResult = results.at(-1) ?? '';
       if (lastResult.startsWith('Not done')) return [buildText('Okay, I’ve left that alone.')];
       if (/^(\w+ )?failed:/i.test(lastResult))
@@ -44,6 +48,13 @@ function defineScenario({
       return [createReply(results, turn)];
     },
   };
+}
+
+/** Returns null when the request is not possible or has already been refused. */
+function requestIntegration(turn: ScriptedTurn, name: IntegrationName): ReplyPart | null {
+  const isRefused = turn.toolCalls.some(({ inputJson }) => inputJson === JSON.stringify({ name }));
+  if (isRefused || !hasTool(turn, 'enable_integration')) return null;
+  return buildToolCall('enable_integration', { name });
 }
 
 function hasTool({ tools }: ScriptedTurn, toolName: string): boolean {
@@ -83,7 +94,10 @@ function replyWithDeparture([eventsText, travelText]: string[], turn: ScriptedTu
   const meeting = `**${title}** starts at ${formatClockTime(start)}`;
   if (!place) return buildText(`${meeting}. It has no address, so there’s no travel to plan.`);
   if (!hasTool(turn, 'use_maps'))
-    return buildText(`${meeting}. Turn on **Maps** in Settings and I can tell you when to leave.`);
+    return (
+      requestIntegration(turn, 'maps') ??
+      buildText(`${meeting}. Turn on **Maps** in Settings and I can tell you when to leave.`)
+    );
   if (travelText === undefined) return buildToolCall('use_maps', { action: 'travel_time', place });
   const minuteCount = parseInt(travelText, 10);
   const departure = start.minus({ minutes: minuteCount + ARRIVAL_MARGIN_MINUTES });
@@ -165,34 +179,34 @@ const SCRIPTS: IntegrationScript[] = [
     exampleRequest: 'When should I leave for my next meeting?',
     pattern: /\bnext meeting\b/i,
     toolName: 'use_calendar',
-    label: 'Calendar',
+    name: 'calendar',
     createReply: replyWithDeparture,
   },
   {
     exampleRequest: 'Remind me to call the dentist tomorrow at 9 AM',
     pattern: /\bremind me to\b/i,
     toolName: 'use_reminders',
-    label: 'Reminders',
+    name: 'reminders',
     createReply: replyWithReminder,
   },
   {
     exampleRequest: 'What’s the weather?',
     pattern: /\bweather\b/i,
     toolName: 'use_weather',
-    label: 'Weather',
+    name: 'weather',
     createReply: replyWithWeather,
   },
   {
     exampleRequest: 'Lock the front door',
     pattern: /\b(un)?lock\b.*\bdoor\b/i,
     toolName: 'use_smart_home',
-    label: 'Home',
+    name: 'home',
     createReply: replyWithLock,
   },
   {
     pattern: /\badd (it|that|this) to my calendar\b/i,
     toolName: 'use_calendar',
-    label: 'Calendar',
+    name: 'calendar',
     createReply: replyWithBookingEvent,
   },
 ];

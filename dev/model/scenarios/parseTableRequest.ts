@@ -9,7 +9,7 @@ const DEFAULT_REQUEST: TableRequest = { guestCount: 2, day: 'Today', timeMinutes
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
 const GUEST_COUNT = /(?:for|party of) (\d+)(?![\d:.]| ?pm)|(\d+) (?:people|guests|of us)/;
 const TIME =
-  /\b(\d{1,2}):(\d\d)|\b(?:at|around|about|to) (\d{1,2})\b(?! (?:people|guests))|\b(\d{1,2}) ?pm/;
+  /\b(\d{1,2}):(\d\d)|\b(?:at|around|about|to) (\d{1,2})\b(?!:| (?:people|guests))|\b(\d{1,2}) ?pm/;
 
 /** A later text overrides what an earlier one said. */
 export function parseTableRequest(texts: string[]): TableRequest {

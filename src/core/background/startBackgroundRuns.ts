@@ -15,6 +15,10 @@ interface Dependencies {
   notifications: NotificationCenter;
 }
 
+function isLongRunning({ page, isForeground }: Run): boolean {
+  return Boolean(page) || !isForeground;
+}
+
 /** Keeps runs going off screen, or pauses them until the user returns. Returns the stop function. */
 export function startBackgroundRuns(dependencies: Dependencies): () => Promise<void> {
   const { platform, runs, notifications } = dependencies;
@@ -61,10 +65,11 @@ export function startBackgroundRuns(dependencies: Dependencies): () => Promise<v
     }).catch(console.error);
   });
 
+  // The system shows its prompt only in the foreground, so it must precede the user's leaving.
   subscription.add(
-    observeChatJobs(runs)
+    combineLatest([observeChatJobs(runs), appLifecycle.isActive$])
       .pipe(
-        filter((activeRuns) => activeRuns.some(({ isForeground }) => !isForeground)),
+        filter(([activeRuns, isAppActive]) => isAppActive && activeRuns.some(isLongRunning)),
         take(1),
       )
       .subscribe(() => void notifications.requestPermission().catch(console.error)),

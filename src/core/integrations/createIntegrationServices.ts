@@ -23,6 +23,7 @@ import { createWeatherClient } from '../weather/createWeatherClient';
 import { createWeatherIntegration } from '../weather/createWeatherIntegration';
 import { createWeatherPermission } from '../weather/createWeatherPermission';
 import type { WeatherClient } from '../weather/Weather';
+import { createEnableTool } from './createEnableTool';
 import { createIntegrationTool } from './createIntegrationTool';
 import { createLocalTime } from './createLocalTime';
 import {
@@ -81,7 +82,7 @@ export function createIntegrationServices({
   };
 }
 
-/** Offers the tool of each integration that is enabled and still granted. */
+/** Offers the tool of each integration that is enabled and still granted, and one to enable the others. */
 export function createIntegrationTools(
   dependencies: Dependencies & IntegrationServices,
 ): ToolSource {
@@ -110,6 +111,13 @@ export function createIntegrationTools(
         return isEnabled ? [createIntegrationTool({ ...dependencies, integration })] : [];
       }),
     );
+    const disabledIntegrations = integrations.filter(({ name }) => {
+      const { isEnabled = false, systemStatus } = storedGrants[name] ?? {};
+      return !isEnabled && systemStatus !== 'unavailable';
+    });
+    if (disabledIntegrations.length > 0) {
+      toolLists.push([createEnableTool({ ...dependencies, disabledIntegrations })]);
+    }
     return toolLists.flat();
   };
 }

@@ -5,7 +5,11 @@ import type { SettingsService } from '../settings/SettingsService';
 import { delimitUntrustedText } from '../tools/delimitUntrustedText';
 import type { MultiActionTool, ToolResult } from '../tools/Tool';
 import { INTEGRATION_LABELS, type Integration, type OperationPlan } from './Integration';
-import { integrationConsentsSetting, type IntegrationGrantService } from './integrationGrants';
+import {
+  integrationConsentsSetting,
+  saveProviderConsent,
+  type IntegrationGrantService,
+} from './integrationGrants';
 
 interface Dependencies {
   integration: Integration;
@@ -47,11 +51,7 @@ async function listAuthorizations(
   if (consents[name]?.includes(providerId)) return ownAuthorizations;
 
   const notice = `From now on ${providerLabel} receives ${sharedData}.`;
-  const onGranted = (): Promise<void> =>
-    settings.updateSetting(integrationConsentsSetting, (stored) => ({
-      ...stored,
-      [name]: [...(stored[name] ?? []), providerId],
-    }));
+  const onGranted = (): Promise<void> => saveProviderConsent(settings, name, providerId);
   if (authorization?.decision === 'require_consent') {
     const description = `${authorization.consent.description} ${notice}`;
     return [{ ...authorization, consent: { ...authorization.consent, description }, onGranted }];

@@ -38,6 +38,17 @@ export const integrationConsentsSetting: Setting<Partial<Record<IntegrationName,
   defaultValue: {},
 };
 
+export function saveProviderConsent(
+  settings: SettingsService,
+  name: IntegrationName,
+  providerId: string,
+): Promise<void> {
+  return settings.updateSetting(integrationConsentsSetting, (stored) => ({
+    ...stored,
+    [name]: [...(stored[name] ?? []), providerId],
+  }));
+}
+
 export interface IntegrationGrantService {
   /** Reads the system status first. A revoked permission turns the integration off. */
   getGrant(name: IntegrationName): Promise<IntegrationGrant>;

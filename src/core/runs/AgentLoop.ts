@@ -3,7 +3,7 @@ import type { ToolCallEnvironment } from '../tools/executeToolCall';
 import type { StreamingReply } from './RunService';
 import type { Transcript } from './Transcript';
 
-/** Everything that the agent loop works with. None of it changes during a run. */
+/** Everything that the agent loop works with. Only `tools` changes during a run. */
 export interface AgentLoop extends ToolCallEnvironment {
   modelClient: ModelClient;
   systemPrompt: string;

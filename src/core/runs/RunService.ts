@@ -17,7 +17,12 @@ export type SendResult =
   | { kind: 'empty_message' | 'message_too_long' | 'no_model' };
 
 export type ApproveResult =
-  'approved' | 'biometrics_failed' | 'biometrics_cancelled' | 'no_passcode' | 'not_pending';
+  | 'approved'
+  | 'biometrics_failed'
+  | 'biometrics_cancelled'
+  | 'no_passcode'
+  | 'no_connection'
+  | 'not_pending';
 
 export interface CheckRequest {
   taskId: string;
@@ -43,6 +48,8 @@ export interface RunService {
   /** Oldest first. */
   observeChatRuns(chatId: string): Observable<Run[]>;
   observeActiveRuns(): Observable<Run[]>;
+  /** A chat's run that this launch found unfinished, until that chat has a later run. */
+  observeInterruptedRun(): Observable<Run | null>;
   observeSteps(runId: string): Observable<RunStep[]>;
   observeStreamingReply(runId: string): Observable<StreamingReply | null>;
 

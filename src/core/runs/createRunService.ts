@@ -1,10 +1,11 @@
+import { map, of, type Observable } from 'rxjs';
 import type { Database } from '../database/Database';
-import type { Biometrics } from '../device/DevicePlatform';
+import type { Biometrics, Connectivity } from '../device/DevicePlatform';
 import type { ToolSource } from '../tools/Tool';
 import type { UserAnswer } from './createAnswerChannel';
 import { createRunLauncher } from './createRunLauncher';
 import { createRunStarters } from './createRunStarters';
-import { createRunStore } from './createRunStore';
+import { createRunStore, type RunStore } from './createRunStore';
 import { recoverInterruptedRuns } from './endRun';
 import { isRunActive, type Run } from './Run';
 import type { RunDependencies } from './RunRequest';
@@ -13,14 +14,21 @@ import type { ApproveResult, RunService } from './RunService';
 interface Dependencies extends Omit<RunDependencies, 'store'> {
   database: Database;
   biometrics: Biometrics;
+  connectivity: Connectivity;
   toolSources: readonly ToolSource[];
+}
+
+function observeWhileLatest(store: RunStore, run: Run): Observable<Run | null> {
+  return store
+    .observeChatRuns(run.chatId)
+    .pipe(map((chatRuns) => (chatRuns.at(-1)?.id === run.id ? run : null)));
 }
 
 /** Resolves once every run that an earlier process left active has a final state. */
 export async function createRunService(options: Dependencies): Promise<RunService> {
   const store = createRunStore(options.database);
   const dependencies = { ...options, store };
-  await recoverInterruptedRuns(dependencies);
+  const interruptedRun = (await recoverInterruptedRuns(dependencies)).find(({ chatId }) => chatId);
   const launcher = createRunLauncher(dependencies);
 
   const submitAnswer = (runId: string, answer: UserAnswer): boolean =>
@@ -38,8 +46,11 @@ export async function createRunService(options: Dependencies): Promise<RunServic
   }
 
   async function approveAction(runId: string, approvalId: string): Promise<ApproveResult> {
-    const approval = (await store.getRun(runId)).approvals.find(({ id }) => id === approvalId);
+    const { approvals, page } = await store.getRun(runId);
+    const approval = approvals.find(({ id }) => id === approvalId);
     if (approval?.state !== 'pending') return 'not_pending';
+    // An offline click would use up the approval and leave its outcome unknown.
+    if (page && !(await options.connectivity.isOnline())) return 'no_connection';
     const result = await options.biometrics.authenticate(`Approve on ${approval.recipient}`);
     if (result === 'unavailable') return 'no_passcode';
     if (result !== 'succeeded') return `biometrics_${result}`;
@@ -52,6 +63,8 @@ export async function createRunService(options: Dependencies): Promise<RunServic
     observeRun: store.observeRun,
     observeChatRuns: store.observeChatRuns,
     observeActiveRuns: store.observeActiveRuns,
+    observeInterruptedRun: () =>
+      interruptedRun ? observeWhileLatest(store, interruptedRun) : of(null),
     observeSteps: store.observeSteps,
     observeStreamingReply: launcher.observeStreamingReply,
     stopRun,

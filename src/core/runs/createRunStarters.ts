@@ -12,7 +12,8 @@ import { createMemoryTranscript, openChatTranscript } from './Transcript';
 import { appendDraft, appendNotice } from './userMessages';
 
 const EMPTY_DRAFT: Draft = { text: '', attachments: [] };
-const CONTINUE_NOTICE = 'Continue from where you stopped. Any page that was open has been closed.';
+export const CONTINUE_NOTICE =
+  'Continue from where you stopped. Any page that was open has been closed.';
 
 interface Dependencies extends RunDependencies {
   launcher: RunLauncher;

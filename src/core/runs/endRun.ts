@@ -49,8 +49,9 @@ export async function restoreDrafts(
  * Ends the runs that an earlier process left active. Nothing is resumed: their pages are gone, and
  * an approved action is never repeated. The final state is stored last, so a kill here is harmless.
  */
-export async function recoverInterruptedRuns(dependencies: Dependencies): Promise<void> {
+export async function recoverInterruptedRuns(dependencies: Dependencies): Promise<Run[]> {
   const { store } = dependencies;
+  const endedRuns: Run[] = [];
   for (const run of await store.listActiveRuns()) {
     const isOutcomeUnknown = run.approvals.some(({ state }) =>
       ['executing', 'outcome_unknown'].includes(state),
@@ -60,8 +61,9 @@ export async function recoverInterruptedRuns(dependencies: Dependencies): Promis
       if (step.status === 'running') await store.saveStep({ ...step, status: 'failed' });
     }
     await answerOpenCalls(dependencies, run, endReason);
-    await endRun(dependencies, run.id, endReason);
+    endedRuns.push(await endRun(dependencies, run.id, endReason));
   }
+  return endedRuns;
 }
 
 async function answerOpenCalls(

@@ -1,7 +1,7 @@
 import type { ToolCallPart, ToolResultPart } from '../chats/Message';
 import { ActionRefusedError } from '../tools/ActionRefusedError';
 import { executeToolCall } from '../tools/executeToolCall';
-import type { ToolResult } from '../tools/Tool';
+import type { Tool, ToolResult } from '../tools/Tool';
 import type { AgentLoop } from './AgentLoop';
 import type { Progress } from './createProgressMonitor';
 import { RunEndedError } from './RunEndedError';
@@ -26,6 +26,7 @@ export async function executeReplyCalls(
       const result = await executeToolCall(call, loop);
       const progress = recordProgress(call, result);
       results.push(createResultPart(call, result, progress));
+      if (result.addedTool) addTool(loop, result.addedTool);
       if (result.hasPrivateData) await loop.transcript.markPrivateData();
       if (progress === 'stalled') throw new RunEndedError({ kind: 'no_progress' });
     }
@@ -43,6 +44,10 @@ export async function executeReplyCalls(
       parts: [...results, ...unfinishedResults],
     });
   }
+}
+
+function addTool(loop: AgentLoop, tool: Tool): void {
+  loop.tools = [...loop.tools.filter(({ name }) => name !== tool.name), tool];
 }
 
 function createResultPart(

@@ -10,7 +10,6 @@ import { appendDraft, appendNotice } from './userMessages';
 /** Alternates model replies and tool calls. Returns after the final reply; any other end throws. */
 export async function runAgentLoop(loop: AgentLoop): Promise<void> {
   const { scope, transcript, systemPrompt, context } = loop;
-  const tools = loop.tools.map(declareTool);
   const recordProgress = createProgressMonitor();
 
   for (;;) {
@@ -20,6 +19,7 @@ export async function runAgentLoop(loop: AgentLoop): Promise<void> {
     await appendPendingInstructions(loop);
 
     const messages = compactMessages(transcript.messages, context.model.contextTokenLimit);
+    const tools = loop.tools.map(declareTool);
     const calls = await requestReply(loop, { systemPrompt, tools, messages });
     if (calls.length > 0) {
       await executeReplyCalls(loop, calls, recordProgress);

@@ -22,6 +22,8 @@ export interface ToolResult {
   summary?: string;
   image?: Media;
   card?: ResultCard;
+  /** Offered to the model for the rest of the run, in place of any tool with the same name. */
+  addedTool?: Tool;
   /** True when `text` holds the user's private data; the chat is then marked as holding some. */
   hasPrivateData?: boolean;
   /**

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { getButton, openTab } from './pageActions';
 
 export function answerDialog(page: Page, label: string) {
-  return page.getByRole('alertdialog').getByRole('button', { name: label }).click();
+  return page.getByRole('alertdialog').getByRole('button', { name: label, exact: true }).click();
 }
 
 export async function deleteAllData(page: Page) {

@@ -18,8 +18,14 @@ export async function finishOnboarding(page: Page) {
 }
 
 /** Goes from a fresh install to Home, with a Gemini provider and Sam Taylor's details. */
-export async function completeOnboarding(page: Page) {
+export async function completeOnboardingWithoutPermissions(page: Page) {
   await testProviderKey(page, 'valid-key');
   await page.getByRole('status').filter({ hasText: 'Connected' }).waitFor();
   await finishOnboarding(page);
+}
+
+/** Also allows notifications, so that no system prompt covers the first job. */
+export async function completeOnboarding(page: Page) {
+  await completeOnboardingWithoutPermissions(page);
+  await page.evaluate(() => window.preview.platform.notificationCenter.status$.next('granted'));
 }

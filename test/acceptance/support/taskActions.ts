@@ -2,8 +2,9 @@ import type { Phone } from './openPhone';
 import { getButton, getText, sendMessage } from './pageActions';
 
 /** Creates a weekly price task from chat and waits for its first reading of $45.00. */
-export async function followTrailRunners({ page, loadSampleData }: Phone) {
+export async function followTrailRunners({ page, control, loadSampleData }: Phone) {
   await loadSampleData();
+  await control(({ server }) => server.demoSites.shop.setPrice(4500));
   await sendMessage(page, 'Check the price of the trail runners weekly');
   await getButton(page, 'Start checking').click();
   await getText(page, 'Now $45.00').waitFor();

@@ -69,6 +69,36 @@ test('stays off when a revoked permission is granted again', async () => {
   expect((await integrationGrants.getGrant('contacts')).isEnabled).toBe(false);
 });
 
+describe('enable_integration', () => {
+  const ENABLE_CALL = ['enable_integration', { name: 'contacts' }] as const;
+
+  test('adds the tool to the run with one consent', async () => {
+    const { sendMessage } = await setUpIntegrations([]);
+
+    expect(await sendMessage('When is my next meeting?')).toMatchObject({
+      prompts: ['Turn on Calendar?'],
+      replyText: 'You have no meetings today or tomorrow.',
+    });
+  });
+
+  test('shows no system prompt when the user declines', async () => {
+    const { callTool, platform } = await setUpIntegrations([]);
+
+    await callTool(...ENABLE_CALL, () => false);
+
+    expect(platform.contacts.status$.value).toBe('undetermined');
+  });
+
+  test('adds no tool when the system denies the permission', async () => {
+    const { callTool, platform, requests } = await setUpIntegrations([]);
+    platform.contacts.status$.next('denied');
+
+    await callTool(...ENABLE_CALL);
+
+    expect(requests.at(-1)!.tools.map(({ name }) => name)).not.toContain('use_contacts');
+  });
+});
+
 describe('consent to share with a provider', () => {
   const LIST_CALL = ['use_reminders', { action: 'list' }] as const;
 
