@@ -1,6 +1,6 @@
 import Hand from 'lucide-react-native/icons/hand';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Chat } from '../../core/chats/Chat';
@@ -28,11 +28,14 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactElement 
   const navigation = useAppNavigation();
   const deleteChat = useDeleteChat();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isSwipedRef = useRef(false);
   const chatId = props.chat.id;
   return (
     <Swipeable
       key={chatId}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       containerStyle={styles.container}
       renderRightActions={() => (
         <View style={[styles.deleteAction, { backgroundColor: colors.dangerFill }]}>
@@ -50,7 +53,9 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactElement 
         role="button"
         accessibilityActions={[{ name: 'delete', label: 'Delete chat' }]}
         onAccessibilityAction={() => deleteChat(chatId)}
-        onPress={() => navigation.navigate('Chat', { chatId })}
+        onPress={() => {
+          if (!isSwipedRef.current) navigation.navigate('Chat', { chatId });
+        }}
         onLongPress={() => setIsMenuVisible(true)}
         style={({ pressed }) => [
           styles.row,

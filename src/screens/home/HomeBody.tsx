@@ -12,6 +12,7 @@ import { Suggestions } from '../chats/Suggestions';
 import { useOpenNewChat } from '../chats/useOpenNewChat';
 import { AddProviderBanner } from '../providers/AddProviderBanner';
 import { useProviders } from '../providers/useProviders';
+import { InterruptedRunBanner } from './InterruptedRunBanner';
 import { useWidgetGrid } from './useWidgetGrid';
 import { WidgetView } from './widgets/WidgetView';
 
@@ -24,6 +25,7 @@ export function HomeBody(): ReactElement {
   return (
     <>
       {providers?.length === 0 && <AddProviderBanner />}
+      <InterruptedRunBanner />
       {widgets.length === 0 ? (
         <>
           <Card>

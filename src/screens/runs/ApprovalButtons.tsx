@@ -63,6 +63,11 @@ export function ApprovalButtons(props: ApprovalButtonsProps): ReactElement {
           That didn’t work, so nothing was sent. Try again.
         </Text>
       )}
+      {result === 'no_connection' && (
+        <Text role="alert" variant="small" color="danger" align="center">
+          You’re offline, so nothing was sent. Reconnect, then approve.
+        </Text>
+      )}
       <Button
         label={`Approve with ${biometricName}`}
         icon={METHOD_ICONS[method ?? 'passcode']}

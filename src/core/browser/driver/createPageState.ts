@@ -64,7 +64,7 @@ export function createPageState(
       if (event.kind === 'process_terminated')
         return markClosed(new PageError('closed', 'The web process terminated'));
       if (event.kind === 'message') applyMessage(state, event, channel, documentListener);
-      else applyNavigationEvent(state, event);
+      else applyNavigationEvent(state, event, channel);
       listeners.forEach((listener) => listener());
     },
     waitUntil: (isSatisfied, timeoutMs) =>
@@ -110,11 +110,18 @@ function applyMessage(
     state.mainDocumentId = documentId;
     state.isNavigating = false;
     state.loadError = null;
+  } else if (isMainFrame && state.mainDocumentId) {
+    state.origins.delete(state.mainDocumentId);
+    channel.rejectCommands(unloadError, state.mainDocumentId);
   }
   documentListener.onReady(documentId, origin);
 }
 
-function applyNavigationEvent(state: PageState, event: BrowserEvent): void {
+function applyNavigationEvent(
+  state: PageState,
+  event: BrowserEvent,
+  channel: CommandChannel,
+): void {
   if (['download', 'external_scheme', 'navigation_blocked'].includes(event.kind)) {
     state.hasCancelledNavigation = true;
   }
@@ -128,5 +135,7 @@ function applyNavigationEvent(state: PageState, event: BrowserEvent): void {
   if (event.phase === 'failed') {
     state.isNavigating = false;
     state.loadError = new PageError('load_failed', `Loading failed: ${event.errorMessage}`);
+    // An engine's error page can replace the document without its `unloaded` message.
+    channel.rejectCommands(new PageError('unloaded', 'A navigation failed before the reply'));
   }
 }
