@@ -6,17 +6,23 @@ import type { SingleChoiceProps } from './SegmentedControl';
 import { Text } from './Text';
 import { RADIUS, SIZE, SPACING, useTheme } from './theme';
 
+interface ChipsProps<Value extends string | number> extends SingleChoiceProps<Value> {
+  /** Narrows the chips, so that seven short labels share a line. */
+  isDense?: boolean;
+}
+
 /** One choice of several, wrapped over lines. */
 export function Chips<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: SingleChoiceProps<Value>): ReactElement {
+  isDense = false,
+}: ChipsProps<Value>): ReactElement {
   const { colors } = useTheme();
   const playHaptic = useContext(HapticsContext);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, isDense && styles.denseGroup]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -28,7 +34,11 @@ export function Chips<Value extends string | number>({
               playHaptic();
               onChange(option.value);
             }}
-            style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.fill }]}
+            style={[
+              styles.chip,
+              isDense && styles.denseChip,
+              { backgroundColor: isSelected ? colors.text : colors.fill },
+            ]}
           >
             <Text variant="small" weight="semibold" color={isSelected ? 'background' : 'text'}>
               {option.label}
@@ -51,4 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.full,
   },
+  denseGroup: { gap: 6 },
+  denseChip: { paddingHorizontal: 6 },
 });

@@ -5,6 +5,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { SIZE, SPACING } from './theme';
 
+/** The title shares a line with two buttons and does not scroll away. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 interface HeaderProps {
   title?: string;
   /** Replaces `title`. */
@@ -24,7 +27,13 @@ export function Header({ title, center, onBack, leading, trailing }: HeaderProps
       </View>
       <View style={styles.center}>
         {center ?? (
-          <Text role="heading" weight="semibold" align="center" numberOfLines={2}>
+          <Text
+            role="heading"
+            weight="semibold"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

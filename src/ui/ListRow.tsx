@@ -71,6 +71,8 @@ function ListRowContent({
   const isLargeText = useIsLargeText();
   const isCompact = useIsCompact();
   const isValueStacked = isLargeText || (isCompact && value.length > MAX_COMPACT_VALUE_LENGTH);
+  // A coloured icon shows a status. A plain one gives its width to large text.
+  const isIconHidden = isLargeText && !iconColor;
   const titleColor = isDestructive ? 'danger' : 'text';
   const valueText = value ? (
     <Text color="textSecondary" style={!isValueStacked && styles.value}>
@@ -79,7 +81,7 @@ function ListRowContent({
   ) : null;
   return (
     <>
-      {leading ?? (icon && <Icon icon={icon} color={iconColor ?? titleColor} />)}
+      {leading ?? (icon && !isIconHidden && <Icon icon={icon} color={iconColor ?? titleColor} />)}
       <View style={[styles.content, { borderTopColor: colors.border }]}>
         <View style={styles.text}>
           <Text weight="medium" color={titleColor}>

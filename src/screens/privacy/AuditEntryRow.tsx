@@ -4,7 +4,7 @@ import { IconTile } from '../../ui/IconTile';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
-import { useIsLargeText } from '../../ui/useIsLargeText';
+import { useIsCompact } from '../../ui/useIsCompact';
 import { useDateFormatter } from '../services/useDateFormatter';
 import type { AuditEntry } from './groupAuditEvents';
 import { RECIPIENT_STYLES } from './recipientStyles';
@@ -18,7 +18,7 @@ export function AuditEntryRow({
 }: AuditEntry): ReactElement {
   const { colors } = useTheme();
   const { formatTime } = useDateFormatter();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const { icon, tone } = RECIPIENT_STYLES[event.recipientKind];
   const isFirstOfDay = dayTitle !== undefined;
   const countText = requestCount > 1 ? ` · ${requestCount} requests` : '';
@@ -38,7 +38,7 @@ export function AuditEntryRow({
           isLastOfDay && styles.lastRow,
         ]}
       >
-        {!isLargeText && (
+        {!isCompact && (
           <View style={styles.tile}>
             <IconTile icon={icon} tone={tone} />
           </View>

@@ -1,7 +1,7 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defer } from 'rxjs';
 import type { BiometricMethod } from '../../core/device/DevicePlatform';
@@ -25,25 +25,29 @@ const METHOD_ICONS: Record<BiometricMethod, IconComponent> = {
   none: KeyRound,
 };
 
+/** The latest attempt to approve. Null before the first. */
+export type AttemptResult = ApproveResult | 'authenticating' | null;
+
 interface ApprovalButtonsProps {
   runId: string;
   approvalId: string;
+  result: AttemptResult;
+  onResultChange: (result: AttemptResult) => void;
   onChange: () => void;
 }
 
 export function ApprovalButtons(props: ApprovalButtonsProps): ReactElement {
-  const { runId, approvalId, onChange } = props;
+  const { runId, approvalId, result, onResultChange, onChange } = props;
   const { runs, device } = useServices();
   const reportFailure = useFailureToast();
   const biometricName = useBiometricName();
   const method = useObservable(() => defer(() => device.biometrics.getMethod()), [device]);
-  const [result, setResult] = useState<ApproveResult | 'authenticating' | null>(null);
 
   async function approveAction(): Promise<void> {
-    setResult('authenticating');
+    onResultChange('authenticating');
     const pendingResult = runs.approveAction(runId, approvalId);
-    const approveResult = await pendingResult.finally(() => setResult(null));
-    setResult(approveResult);
+    const approveResult = await pendingResult.finally(() => onResultChange(null));
+    onResultChange(approveResult);
     device.systemUi.playHaptic(approveResult === 'approved' ? 'success' : 'warning');
   }
 

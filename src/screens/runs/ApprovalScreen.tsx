@@ -25,6 +25,7 @@ export function ApprovalScreen({
       key={approval.id}
       runId={runId}
       approval={approval}
+      pageUrl={run?.page?.url}
       onClose={navigation.goBack}
     />
   );

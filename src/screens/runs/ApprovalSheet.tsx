@@ -1,33 +1,36 @@
-import Lock from 'lucide-react-native/icons/lock';
-import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Approval } from '../../core/approvals/Approval';
 import { MAX_MESSAGE_LENGTH } from '../../core/chats/Chat';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
-import { StatusPill } from '../../ui/StatusPill';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { SPACING } from '../../ui/theme';
-import { useNow } from '../services/useNow';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useServices } from '../services/useServices';
-import { ApprovalButtons } from './ApprovalButtons';
+import { ApprovalButtons, type AttemptResult } from './ApprovalButtons';
 import { ApprovalFacts } from './ApprovalFacts';
+import { ApprovalHeader } from './ApprovalHeader';
 import { PageScreenshot } from './PageScreenshot';
 
 interface ApprovalSheetProps {
   runId: string;
   approval: Approval;
+  pageUrl: string | undefined;
   onClose: () => void;
 }
 
-export function ApprovalSheet({ runId, approval, onClose }: ApprovalSheetProps): ReactElement {
+export function ApprovalSheet({
+  runId,
+  approval,
+  pageUrl,
+  onClose,
+}: ApprovalSheetProps): ReactElement {
   const { runs } = useServices();
   const [isChanging, setIsChanging] = useState(false);
   const [note, setNote] = useState('');
-  const sheetProps = { title: approval.title, header: <ApprovalHeader {...approval} />, onClose };
+  const [result, setResult] = useState<AttemptResult>(null);
+  const isLargeText = useIsLargeText();
+  const header = <ApprovalHeader approval={approval} pageUrl={pageUrl} />;
+  const sheetProps = { title: approval.title, header, onClose };
 
   if (isChanging) {
     const footer = (
@@ -56,11 +59,18 @@ export function ApprovalSheet({ runId, approval, onClose }: ApprovalSheetProps):
     );
   }
 
-  const footer = (
-    <ApprovalButtons runId={runId} approvalId={approval.id} onChange={() => setIsChanging(true)} />
+  const buttons = (
+    <ApprovalButtons
+      runId={runId}
+      approvalId={approval.id}
+      result={result}
+      onResultChange={setResult}
+      onChange={() => setIsChanging(true)}
+    />
   );
+  // With large text, pinned buttons would cover the facts that the user approves.
   return (
-    <Sheet {...sheetProps} footer={footer}>
+    <Sheet {...sheetProps} footer={!isLargeText && buttons}>
       {approval.screenshotPath ? (
         <PageScreenshot
           path={approval.screenshotPath}
@@ -71,32 +81,7 @@ export function ApprovalSheet({ runId, approval, onClose }: ApprovalSheetProps):
         />
       ) : null}
       <ApprovalFacts approval={approval} />
+      {isLargeText && buttons}
     </Sheet>
   );
 }
-
-function ApprovalHeader({ title, recipient, expiresAt }: Approval): ReactElement {
-  const remainingMinutes = Math.max(1, Math.floor((expiresAt - useNow(5_000)) / 60_000));
-  return (
-    <View>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="title" style={styles.title}>
-          {title}
-        </Text>
-        <StatusPill label={`${remainingMinutes} min left`} tone="warning" icon={Timer} />
-      </View>
-      <View style={styles.recipient}>
-        <Icon icon={Lock} color="textSecondary" size={14} />
-        <Text variant="small" color="textSecondary" style={styles.title}>
-          {recipient}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
-  recipient: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
-});

@@ -11,6 +11,7 @@ import { IconTile } from '../../ui/IconTile';
 import { StatusPill } from '../../ui/StatusPill';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useIsCompact } from '../../ui/useIsCompact';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useServices } from '../services/useServices';
 import { describeJob, describeRunStatus, getRunHost } from './describeRun';
@@ -23,14 +24,15 @@ export function BrowserRunCard({ run, steps }: { run: Run; steps: RunStep[] }): 
   const { runs, device } = useServices();
   const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isCompact = useIsCompact();
   const isActive = isRunActive(run);
   const host = getRunHost(run);
 
   return (
     <Card>
       <View style={styles.row}>
-        <View style={styles.heading}>
-          <IconTile icon={Globe} />
+        <View style={[styles.heading, isCompact && styles.compactHeading]}>
+          {!isCompact && <IconTile icon={Globe} />}
           <View style={styles.fill}>
             <Text weight="semibold">{describeJob(run)}</Text>
             <Text variant="caption" color="textSecondary">
@@ -50,26 +52,33 @@ export function BrowserRunCard({ run, steps }: { run: Run; steps: RunStep[] }): 
         <Text variant="caption" color="textSecondary" style={styles.totals}>
           {formatRunTotals(run, device.locale.languageTag)}
         </Text>
-        {run.state === 'paused' && (
-          <Button label="Resume" icon={Play} size="small" onPress={() => runs.resumeRun(run.id)} />
-        )}
-        {isActive && (
-          <Button
-            label="Watch"
-            icon={Eye}
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('RunViewer', { runId: run.id })}
-          />
-        )}
-        {!isActive && steps.length > FOLDED_STEP_COUNT && (
-          <Button
-            label={isExpanded ? 'Fewer steps' : 'All steps'}
-            variant="secondary"
-            size="small"
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        )}
+        <View style={styles.row}>
+          {run.state === 'paused' && (
+            <Button
+              label="Resume"
+              icon={Play}
+              size="small"
+              onPress={() => runs.resumeRun(run.id)}
+            />
+          )}
+          {isActive && (
+            <Button
+              label="Watch"
+              icon={Eye}
+              variant="secondary"
+              size="small"
+              onPress={() => navigation.navigate('RunViewer', { runId: run.id })}
+            />
+          )}
+          {!isActive && steps.length > FOLDED_STEP_COUNT && (
+            <Button
+              label={isExpanded ? 'Fewer steps' : 'All steps'}
+              variant="secondary"
+              size="small"
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );
@@ -84,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  fill: { flex: 1 },
+  compactHeading: { flexBasis: 'auto', flexShrink: 1 },
+  fill: { flexShrink: 1 },
   totals: { flexGrow: 1, flexShrink: 1 },
 });

@@ -85,7 +85,7 @@ function Control({ label, icon, color, isDisabled, onPress }: ControlProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingTop: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: SPACING.xs },
   control: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
   circle: {
     width: SIZE.button,

@@ -20,6 +20,9 @@ export function RunEndNotice({ run }: { run: Run }): ReactElement | null {
   const explanation = run.endReason && describeRunEnd(run, run.endReason);
   if (!explanation) return null;
 
+  // A later run supersedes a failure, but an unknown outcome still needs the user's attention.
+  const { tone } = describeRunStatus(run);
+  const isSuperseded = isLatestRun === false && tone === 'danger';
   const continueAction = {
     label: 'Continue',
     onPress: () => reportFailure(runs.continueChat(run.chatId), 'Couldn’t continue. Try again.'),
@@ -27,7 +30,7 @@ export function RunEndNotice({ run }: { run: Run }): ReactElement | null {
   return (
     <Banner
       {...explanation}
-      tone={describeRunStatus(run).tone}
+      tone={isSuperseded ? 'neutral' : tone}
       icon={run.state === 'cancelled' ? CircleSlash : CircleAlert}
       action={run.chatId && isLatestRun && canContinueRun(run) ? continueAction : undefined}
     />

@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/useIsLargeText';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useServices } from '../services/useServices';
 import { describeManualControl } from './describeRun';
@@ -112,10 +113,11 @@ interface PromptFrameProps {
 }
 
 function PromptFrame({ title, description, children }: PromptFrameProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card tone="warning">
       <View aria-live="polite" style={styles.heading}>
-        <Icon icon={Hand} color="warning" />
+        {!isLargeText && <Icon icon={Hand} color="warning" />}
         <View style={styles.text}>
           <Text weight="semibold">{title}</Text>
           <Text variant="small">{description}</Text>

@@ -5,6 +5,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isRunActive, type Run } from '../../core/runs/Run';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -15,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { useIsCompact } from '../../ui/useIsCompact';
 import type { ScreenProps } from '../navigation/routes';
 import { useObservable } from '../services/useObservable';
 import { usePlatformViews } from '../services/usePlatformViews';
@@ -24,9 +26,14 @@ import { RunControls } from './RunControls';
 import { RunPromptCard } from './RunPromptCard';
 import { StepTimeline } from './StepTimeline';
 
+/** The host must stay legible between the header's buttons. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 /** The live page: watched while the agent works, and operated by the user in manual control. */
 export function RunViewerScreen({ route, navigation }: ScreenProps<'RunViewer'>): ReactElement {
   const { runs } = useServices();
+  const isCompact = useIsCompact();
+  const insets = useSafeAreaInsets();
   const { runId } = route.params;
   const run = useObservable(() => runs.observeRun(runId), [runs, runId]);
   const isEnded = run !== undefined && (run === null || !isRunActive(run));
@@ -43,6 +50,8 @@ export function RunViewerScreen({ route, navigation }: ScreenProps<'RunViewer'>)
   }, [isEnded, navigation]);
 
   const manualControl = run?.prompt?.kind === 'manual_control' ? run.prompt.manualControl : null;
+  // On a compact screen a prompt needs the controls' space, and it has its own buttons.
+  const areControlsHidden = isCompact && Boolean(run?.prompt) && !manualControl;
   const header = (
     <Header
       leading={<IconButton icon={ChevronDown} label="Close" onPress={navigation.goBack} />}
@@ -53,11 +62,16 @@ export function RunViewerScreen({ route, navigation }: ScreenProps<'RunViewer'>)
     <Screen
       layout="fixed"
       header={header}
-      footer={run ? <RunControls run={run} /> : null}
-      contentStyle={styles.content}
+      footer={run && !areControlsHidden ? <RunControls run={run} /> : null}
+      contentStyle={[
+        styles.content,
+        areControlsHidden && { marginBottom: insets.bottom + SPACING.xs },
+      ]}
     >
       {manualControl && (
-        <Banner tone="warning" icon={ShieldCheck} {...describeManualControl(manualControl)} />
+        <ScrollView tabIndex={0} style={styles.instructions}>
+          <Banner tone="warning" icon={ShieldCheck} {...describeManualControl(manualControl)} />
+        </ScrollView>
       )}
       {run && <LivePage run={run} isInteractive={manualControl !== null} />}
       {run && !manualControl && <StepLog run={run} />}
@@ -76,11 +90,22 @@ function PageTitle({ run }: { run: Run }): ReactElement {
       <View style={styles.host}>
         {run.page && <Icon icon={isSecure ? Lock : LockOpen} color="textSecondary" size={14} />}
         {/* The end of a host names its owner, so a long host loses its start. */}
-        <Text role="heading" weight="semibold" numberOfLines={1} ellipsizeMode="head">
+        <Text
+          role="heading"
+          weight="semibold"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {getRunHost(run) ?? 'Browser'}
         </Text>
       </View>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      >
         {status}
       </Text>
     </>
@@ -135,7 +160,8 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   host: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   page: { flex: 2, borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
-  prompt: { flexGrow: 0, maxHeight: '70%', borderRadius: RADIUS.card },
+  prompt: { flexGrow: 0, maxHeight: '85%', borderRadius: RADIUS.card },
+  instructions: { flexGrow: 0, maxHeight: '30%', borderRadius: RADIUS.card },
   log: { flex: 1, padding: 0, overflow: 'hidden' },
   logContent: { padding: SPACING.lg },
 });

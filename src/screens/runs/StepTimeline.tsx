@@ -3,13 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { match } from 'ts-pattern';
 import type { RunStep } from '../../core/runs/RunStep';
 import { Icon } from '../../ui/Icon';
 import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { SIZE, SPACING, TYPOGRAPHY, useTheme } from '../../ui/theme';
 
 interface StepTimelineProps {
   steps: readonly RunStep[];
@@ -19,6 +19,8 @@ interface StepTimelineProps {
 
 export function StepTimeline({ steps, isWaitingForUser }: StepTimelineProps): ReactElement {
   const { colors } = useTheme();
+  const lineHeight = TYPOGRAPHY.small.lineHeight * useWindowDimensions().fontScale;
+  const markerOffset = Math.max(0, (lineHeight - SIZE.icon) / 2);
   return (
     <View role="list">
       {steps.map((step, index) => {
@@ -26,7 +28,7 @@ export function StepTimeline({ steps, isWaitingForUser }: StepTimelineProps): Re
         const result = step.status === 'declined' ? 'Not done' : step.result;
         return (
           <View key={step.id} role="listitem" style={styles.step}>
-            <View style={styles.marker}>
+            <View style={[styles.marker, { paddingTop: markerOffset }]}>
               <StepIcon status={step.status} isWaitingForUser={isWaitingForUser} />
               {!isLast && <View style={[styles.line, { backgroundColor: colors.border }]} />}
             </View>

@@ -134,6 +134,7 @@ export function ScheduleFields({ control }: FieldsProps): ReactElement {
       />
       {frequency.value === 'weekly' && (
         <Chips
+          isDense
           label="Day of the week"
           options={WEEKDAY_OPTIONS}
           value={weekday.value}
