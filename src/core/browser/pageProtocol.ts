@@ -31,6 +31,8 @@ export interface ControlItem {
   states: string[];
   isField: boolean;
   isCalendarDay?: boolean;
+  /** True for an `li` that is itself the control. */
+  isListItem?: boolean;
 }
 
 /** The position of a visible child frame, whose content is read with its own command. */

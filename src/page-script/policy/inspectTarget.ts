@@ -11,6 +11,8 @@ import { listFields, readFormFacts } from './readFormFacts';
 import { readAmountText, readHeadingText, readSummaryRows } from './readSummary';
 
 const MAX_LABEL_LENGTH = 160;
+/** An overlay with more text is the page itself, with a link to its cookie policy. */
+const MAX_COOKIE_NOTICE_LENGTH = 1500;
 const PICKER_SELECTOR = 'summary,[aria-expanded],[aria-haspopup]:not([aria-haspopup=false])';
 const PICKER_CONTAINER = /calendar|date-?picker|carousel|pagination|tablist/i;
 /** A row that counts down changes by itself and does not invalidate an approval. */
@@ -59,7 +61,9 @@ function readTargetFacts(element: Element, isEnterKey: boolean): TargetFacts {
     isField,
     linkUrl: getLinkUrl(element),
     isPicker: element.matches(PICKER_SELECTOR) || PICKER_CONTAINER.test(containerText),
-    isInCookieNotice: /cookie|consent|gdpr/i.test(containerText),
+    isInCookieNotice:
+      /cookie|consent|gdpr/i.test(containerText) ||
+      (!submitter && listAncestors(element).some(isCookieOverlay)),
     isCaptcha: /captcha|turnstile|not a robot/i.test(
       `${location.host}${location.pathname} ${containerText} ${accessibleName}`,
     ),
@@ -70,6 +74,14 @@ function readTargetFacts(element: Element, isEnterKey: boolean): TargetFacts {
     headingText: readHeadingText(control),
     summaryRows: readSummaryRows(control),
   };
+}
+
+function isCookieOverlay(element: Element): boolean {
+  const isOverlay =
+    element.matches('dialog,[role=dialog],[role=alertdialog]') ||
+    ['fixed', 'sticky'].includes(getComputedStyle(element).position);
+  const text = isOverlay ? getVisibleText(element) : '';
+  return text.length <= MAX_COOKIE_NOTICE_LENGTH && /cookie/i.test(text);
 }
 
 function findForm(element: Element): HTMLFormElement | null {

@@ -1,4 +1,5 @@
 import type { TargetFacts } from '../../core/browser/policy/policyProtocol';
+import { RATE_UNIT } from '../../core/browser/policy/unitRate';
 import { listAncestors } from '../dom/composedTree';
 import { isElementVisible } from '../dom/visibility';
 import { getVisibleLines, getVisibleText } from '../dom/visibleText';
@@ -6,7 +7,7 @@ import { getVisibleLines, getVisibleText } from '../dom/visibleText';
 const NUMBER = String.raw`\d+(?:[.,'’]\d+|\s\d{3}(?!\d))*`;
 const CODE = 'USD|EUR|GBP|CHF|CAD|AUD|NZD|JPY|CNY|INR|SEK|NOK|DKK|PLN|CZK|BRL|MXN|SGD|AED|KWD|ZAR';
 const AMOUNT = new RegExp(
-  String.raw`(?:[A-Z]{0,2}\p{Sc}|${CODE})\s?${NUMBER}(?:\s(?:${CODE}))?|${NUMBER}\s?(?:\p{Sc}(?!\d)|${CODE}|zł|Kč|円)`,
+  String.raw`(?:(?:[A-Z]{0,2}\p{Sc}|${CODE})\s?${NUMBER}(?:\s(?:${CODE}))?|${NUMBER}\s?(?:\p{Sc}(?!\d)|${CODE}|zł|Kč|円))(?:${RATE_UNIT})?`,
   'u',
 );
 const TOTAL_LABEL =

@@ -32,6 +32,7 @@ export function describeControl(element: Element, role: string, region: PageRegi
   };
   if (element instanceof HTMLAnchorElement) item.linkUrl = element.href;
   if (isCalendarDay(element)) item.isCalendarDay = true;
+  if (element instanceof HTMLLIElement) item.isListItem = true;
 
   const secretKind = getSecretKind(element);
   if (secretKind) {

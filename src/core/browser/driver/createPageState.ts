@@ -107,6 +107,10 @@ function applyMessage(
   // The blank document of a new session and an engine's error page are not pages.
   if (isMainFrame && origin.startsWith('http')) {
     channel.rejectCommands(unloadError);
+    // The `unloaded` message is lost when the engine discards the document first.
+    if (state.mainDocumentId && state.mainDocumentId !== documentId) {
+      state.origins.delete(state.mainDocumentId);
+    }
     state.mainDocumentId = documentId;
     state.isNavigating = false;
     state.loadError = null;

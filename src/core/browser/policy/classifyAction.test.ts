@@ -6,6 +6,7 @@ function getDecision(target: Partial<TargetFacts>, action: Partial<ActionFacts> 
   return classifyAction({
     kind: 'click',
     hasEnteredData: false,
+    isSuggestion: false,
     isMarkedFinal: false,
     target: {
       role: 'button',

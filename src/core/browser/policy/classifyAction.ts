@@ -5,11 +5,15 @@ import {
   BROWSING_LABEL,
   CHOICE_LABEL,
   FLOW_OPENER_LABEL,
+  GO_LABEL,
+  JOURNEY_FIELD,
   LATER_STEP_LABEL,
   PERSONAL_FIELD,
   REJECT_COOKIES_LABEL,
   SEARCH_KEYWORDS,
+  SELECT_LABEL,
   SUBMIT_KEYWORDS,
+  VIEW_LABEL,
 } from './keywords';
 import type { FieldFacts, FormFacts, TargetFacts } from './policyProtocol';
 
@@ -18,6 +22,8 @@ export interface ActionFacts {
   target: TargetFacts;
   /** True once the agent has chosen or typed anything on this site. */
   hasEnteredData: boolean;
+  /** True when the target appeared as a suggestion for typed text. */
+  isSuggestion: boolean;
   /** The model's own label. It can add a prompt and never removes one. */
   isMarkedFinal: boolean;
 }
@@ -54,7 +60,7 @@ function isFlowOpener({ target, hasEnteredData }: ActionFacts): boolean {
   return target.linkUrl !== null && !hasEnteredData && FLOW_OPENER_LABEL.test(target.label);
 }
 
-function isAllowlisted({ kind, target }: ActionFacts): boolean {
+function isAllowlisted({ kind, target, isSuggestion }: ActionFacts): boolean {
   const { label, form } = target;
   const hasLabel = (pattern: RegExp): boolean =>
     pattern.test(label) || pattern.test(target.accessibleName);
@@ -65,17 +71,22 @@ function isAllowlisted({ kind, target }: ActionFacts): boolean {
   if (target.isSubmit && form) return isQueryForm(form, label);
   if (kind === 'enter') return target.role === 'searchbox' || hasLabel(SEARCH_KEYWORDS);
   return (
+    isSuggestion ||
     target.isPicker ||
     CHOICE_ROLES.includes(target.role) ||
-    [BROWSING_LABEL, CHOICE_LABEL, SEARCH_KEYWORDS].some(hasLabel)
+    [BROWSING_LABEL, CHOICE_LABEL, SELECT_LABEL, VIEW_LABEL, SEARCH_KEYWORDS].some(hasLabel)
   );
 }
 
 /** A search, filter or availability form: evidence of that purpose and no personal field. */
 function isQueryForm(form: FormFacts, submitLabel: string): boolean {
   if (form.fields.some(isPersonalField)) return false;
-  if (form.method !== 'POST' && CHOICE_LABEL.test(submitLabel)) return true;
   const visibleFields = form.fields.filter(({ type }) => type !== 'hidden');
+  if (form.method !== 'POST') {
+    if ([CHOICE_LABEL, SELECT_LABEL, VIEW_LABEL].some((label) => label.test(submitLabel)))
+      return true;
+    if (GO_LABEL.test(submitLabel) && isJourneyQuery(visibleFields)) return true;
+  }
   const evidence = [
     submitLabel,
     form.identifiers,
@@ -86,6 +97,16 @@ function isQueryForm(form: FormFacts, submitLabel: string): boolean {
     evidence.some((text) => SEARCH_KEYWORDS.test(text)) ||
     visibleFields.some(({ identifiers }) => SEARCH_FIELD_NAME.test(identifiers))
   );
+}
+
+/** True when the fields ask where or when. "From" and "to" count unless they hold an email address. */
+function isJourneyQuery(fields: FieldFacts[]): boolean {
+  if (fields.some(({ value }) => value.includes('@'))) return false;
+  const hasField = (pattern: RegExp): boolean =>
+    fields.some(({ type, label, identifiers }) =>
+      [type, label, identifiers].some((text) => pattern.test(text)),
+    );
+  return hasField(JOURNEY_FIELD) || (hasField(/^from\b/i) && hasField(/^to\b/i));
 }
 
 function isPersonalField({ type, label, identifiers, secretKind }: FieldFacts): boolean {

@@ -3,6 +3,7 @@ import { parsePrice } from '../../money/parsePrice';
 import type { UserProfile } from '../../profile/UserProfile';
 import type { FieldFacts, PageSummary, TargetFacts } from './policyProtocol';
 import { maskProfileValues } from './profilePlaceholders';
+import { isUnitRate } from './unitRate';
 
 const TITLES: Partial<Record<ApprovalRequest['kind'], string>> = {
   pay: 'Make this payment?',
@@ -24,14 +25,17 @@ export function createApprovalRequest(facts: {
   const summaryRows = target.summaryRows.filter(
     (row) => !fields.some(({ value }) => value === row.value),
   );
+  const { amountText } = target;
+  const isRate = amountText !== null && isUnitRate(amountText);
   return {
     kind,
     title: TITLES[kind] ?? (target.isSubmit ? 'Submit this form?' : 'Press this button?'),
     recipient: new URL(origin).host,
     actionLabel: target.label || 'Unlabelled button',
-    amount: target.amountText === null ? null : parsePrice(target.amountText),
+    amount: amountText === null || isRate ? null : parsePrice(amountText),
     details: [
       ...(target.headingText ? [{ label: 'For', value: target.headingText }] : []),
+      ...(isRate ? [{ label: 'Rate', value: amountText }] : []),
       ...summaryRows,
     ],
     fields,

@@ -4,7 +4,7 @@ import type { ReferencedControl } from '../snapshot/createReferenceTable';
 import { createRefusalResult, type ActionResult } from '../tools/ActionResult';
 import { observeEffects } from '../tools/observeEffects';
 import type { RunBrowser } from '../tools/RunBrowser';
-import { CHOICE_LABEL, LATER_STEP_LABEL } from './keywords';
+import { CHOICE_LABEL, LATER_STEP_LABEL, SELECT_LABEL } from './keywords';
 import { observeOutcome } from './observeOutcome';
 import type { TargetInspection } from './policyProtocol';
 
@@ -40,6 +40,7 @@ async function pressTarget(
   if (driver.getOrigin(documentId) === null) return createRefusalResult({ reason: 'stale' });
 
   const isApproved = level === 'approved';
+  const mainDocumentId = driver.getMainDocumentId();
   // An approved script button may submit its form too.
   const form = facts.isSubmit || isApproved ? facts.form : null;
   if (form?.method === 'POST') await driver.session.allowNavigationOnce(form.actionUrl, 'POST');
@@ -50,21 +51,28 @@ async function pressTarget(
       // A page that acts on `mousedown` may have sent its request before the click was refused.
       const hasSentRequest = isApproved && runBrowser.requests.getCommitReport().hasSentRequest;
       if (outcome.kind === 'refused' && !hasSentRequest) return outcome;
-      if (facts.isField || facts.isSubmit || CHOICE_LABEL.test(facts.label)) {
+      const isChoice = CHOICE_LABEL.test(facts.label) || SELECT_LABEL.test(facts.label);
+      if (facts.isField || facts.isSubmit || isChoice) {
         runBrowser.state.hasEnteredData = true;
       }
       await driver.waitForPageIdle(documentId);
-      if (isApproved) await waitForCommit(runBrowser, documentId);
+      if (isApproved) await waitForCommit(runBrowser, documentId, mainDocumentId);
       return undefined;
     }),
   );
 }
 
 /** A page may delay its request with a timer, and a payment may outlast one wait for idle. */
-async function waitForCommit(runBrowser: RunBrowser, documentId: string): Promise<void> {
+async function waitForCommit(
+  runBrowser: RunBrowser,
+  documentId: string,
+  mainDocumentId: string | null,
+): Promise<void> {
   const { requests } = runBrowser;
   const driver = runBrowser.getDriver();
-  if (!requests.getCommitReport().hasSentRequest && driver.getOrigin(documentId) !== null) {
+  const isDocumentLoaded =
+    driver.getMainDocumentId() === mainDocumentId && driver.getOrigin(documentId) !== null;
+  if (!requests.getCommitReport().hasSentRequest && isDocumentLoaded) {
     const input = { timeoutMs: DELAYED_REQUEST_TIMEOUT_MS };
     await driver.sendCommand('waitForRequest', input, { documentId }).catch((error: unknown) => {
       if (!(error instanceof PageError && error.kind === 'unloaded')) throw error;

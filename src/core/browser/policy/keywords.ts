@@ -32,7 +32,7 @@ export const SUBMIT_KEYWORDS: [ApprovalRequest['kind'], RegExp][] = [
   [
     'send',
     createPattern(
-      'send|publish|post (comment|reply|review)|senden|absenden|envoyer|enviar|invia|verzenden|versturen|wyślij|отправить',
+      'send|publish|post (comment|reply|review)|senden|absenden|abschicken|envoyer|enviar|invia|verzenden|versturen|wyślij|отправить',
       '送信|发送|보내기',
     ),
   ],
@@ -67,7 +67,21 @@ export const REJECT_COOKIES_LABEL = createPattern(
 );
 
 export const BROWSING_LABEL =
-  /^(close|dismiss|no,? thanks|not now|skip|back|(open |close |toggle )?(menu|navigation)|(show|view|see|read|load) .*|more|less|details|expand|collapse|(go to (the )?)?(next|previous|prev) (month|week|day|page|slide|image|photo)|previous|(increase|decrease|select|choose) .*|play|pause|schließen|fermer|cerrar|chiudi|[×✕x+−‹›<>-])$/iu;
+  /^(close|dismiss|no,? thanks|not now|skip|back|(open |close |toggle )?(menu|navigation)|(read|load) .*|more|less|details|expand|collapse|(go to (the )?)?(next|previous|prev) (month|week|day|page|slide|image|photo)|previous|(increase|decrease) .*|play|pause|schließen|fermer|cerrar|chiudi|[×✕x+−‹›<>-])$/iu;
+
+/** Chooses one of several results. */
+export const SELECT_LABEL =
+  /^((select|choose|pick|choisir|sélectionner|seleccionar|elegir|selecionar|escolher|seleziona|scegli|selecteer|kies|wybierz|välj|выбрать)( .*)?|(.* )?((aus)?wählen|selecteren|kiezen)|選択(する)?|选择|選擇|선택)[\s›>→]*$/iu;
+
+/** Shows more about a result, as in "See rooms". */
+export const VIEW_LABEL =
+  /^((show|view|see|voir|afficher|ver|mostrar|vedi|mostra|visualizza|bekijk|toon|zobacz|pokaż|visa|показать|посмотреть)( .*)?|(.* )?(anzeigen|ansehen|bekijken)|.*(を見る|보기)|查看.*)$/iu;
+
+export const GO_LABEL = /^(go|los|ok|aller|ir|vai|ga)\W*$/iu;
+
+export const JOURNEY_FIELD = createPattern(
+  'dates?|origin|destination|depart(ure|ing)?|arriv(al|ing)|check[ -]?(in|out)|station|airport|datum|abfahrt|ankunft|ziel|départ|arrivée|fecha|origen|destino|partenza|arrivo',
+);
 
 /** A time, a day number, a head count or a clothing size. */
 export const CHOICE_LABEL =

@@ -8,8 +8,9 @@ import { readConfirmationText } from './readConfirmationText';
 import { saveScreenshot } from './saveScreenshot';
 
 /**
- * Performs an approved action and adds its outcome. That is `executed` only when the page showed
- * something new afterwards, and had no reason to misreport: no retry and no unanswered request.
+ * Performs an approved action and adds its outcome. After a state-changing request, that is
+ * `executed` only when the page showed something new and had no reason to misreport: no retry and
+ * no unanswered request. Without such a request there is nothing to confirm.
  */
 export async function observeOutcome(
   runBrowser: RunBrowser,
@@ -27,10 +28,14 @@ export async function observeOutcome(
       return createUnknownOutcome('The page showed no confirmation');
     }
     state.verificationPage = hasEmptySecretField(after) ? after : null;
+    if (!requests.getCommitReport().hasSentRequest) {
+      return { ...result, approvalOutcome: { kind: 'executed' } };
+    }
     const isFinished = !state.verificationPage && requests.listHeldRequests().length === 0;
     const confirmation = isFinished ? await readConfirmation(runBrowser, before, after) : null;
     const approvalOutcome = { kind: 'executed' as const, ...(confirmation && { confirmation }) };
-    return { ...result, isLast: true, approvalOutcome };
+    const stopReason = 'an approved request was sent; read its result first';
+    return { ...result, stopReason, approvalOutcome };
   } catch (error) {
     if (error instanceof PageError) return createUnknownOutcome(error.userMessage);
     throw error;
@@ -65,9 +70,9 @@ function isOutcomeUnknown(
   before: PageContent,
   after: PageContent,
 ): boolean {
-  const { hasSuppressedRetry, hasUnansweredRequest } = requests.getCommitReport();
+  const { hasSentRequest, hasSuppressedRetry, hasUnansweredRequest } = requests.getCommitReport();
   if (state.hasBlockedNavigation || hasSuppressedRetry) return true;
-  if (before.documentId !== after.documentId) return false;
+  if (!hasSentRequest || before.documentId !== after.documentId) return false;
   if (hasUnansweredRequest) return true;
   const isUnchanged = JSON.stringify(before) === JSON.stringify(after);
   return isUnchanged && requests.listHeldRequests().length === 0;

@@ -2,7 +2,7 @@ import type { DetailRow } from '../../approvals/Approval';
 import type { Authorization, ManualControlRequest } from '../../approvals/Authorization';
 import type { ToolAction } from '../../tools/Tool';
 import { getSiteDomain } from '../getSiteDomain';
-import type { ReferencedControl } from '../snapshot/createReferenceTable';
+import { getControlKey, type ReferencedControl } from '../snapshot/createReferenceTable';
 import { createRefusalResult, type ActionResult } from '../tools/ActionResult';
 import { describeFillStep, describePressStep, describeStep } from '../tools/describeStep';
 import { executeFill } from '../tools/executeFill';
@@ -58,7 +58,14 @@ export async function planTargetAction(
   const target = inspection.facts;
   runBrowser.state.lastTargetLabel = target.isField ? target.accessibleName : target.label;
   const { hasEnteredData } = runBrowser.state;
-  const classification = classifyAction({ kind, target, hasEnteredData, isMarkedFinal });
+  const isSuggestion = runBrowser.state.suggestionKeys.has(getControlKey(control));
+  const classification = classifyAction({
+    kind,
+    target,
+    hasEnteredData,
+    isSuggestion,
+    isMarkedFinal,
+  });
   if (classification.decision === 'require_manual_control') {
     return planManualControl(runBrowser, control, classification.reason);
   }
@@ -108,7 +115,11 @@ export async function planManualControl(
     authorizations: [{ decision: 'require_manual_control', manualControl }],
     async execute() {
       const text = 'The user operated the page and handed it back.';
-      return { text, summary: 'You handed it back', isLast: true };
+      return {
+        text,
+        summary: 'You handed it back',
+        stopReason: 'the user may have changed the page',
+      };
     },
   };
 }

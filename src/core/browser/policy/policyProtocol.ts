@@ -38,7 +38,7 @@ export interface TargetFacts {
   /** True when the action submits `form`. */
   isSubmit: boolean;
   form: FormFacts | null;
-  /** The amount nearest to the target, with its currency, as the page writes it. */
+  /** The amount nearest to the target, with its currency and any unit, as the page writes it. */
   amountText: string | null;
   /** The nearest heading, which usually names what the action is about. */
   headingText: string | null;

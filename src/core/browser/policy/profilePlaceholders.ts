@@ -35,6 +35,15 @@ export function removePlaceholders(text: string): string {
   return text.replace(PLACEHOLDER, '');
 }
 
+/** Replaces each placeholder with words for the user, such as "[your name]". */
+export function describePlaceholders(text: string): string {
+  const labels: Partial<Record<string, string>> = PROFILE_FIELD_LABELS;
+  return text.replace(
+    PLACEHOLDER,
+    (_, fieldName: string) => `[your ${labels[fieldName]?.toLowerCase() ?? fieldName}]`,
+  );
+}
+
 export type Substitution =
   | { kind: 'substituted'; text: string; fields: ProfileField[] }
   | { kind: 'missing_field'; fieldName: string };

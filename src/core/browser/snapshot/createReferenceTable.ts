@@ -10,20 +10,22 @@ export interface ReferenceTable {
   findControl(elementRef: number): ReferencedControl | undefined;
 }
 
+export function getControlKey({ documentId, elementId }: ReferencedControl): string {
+  return `${documentId}:${elementId}`;
+}
+
 export function createReferenceTable(): ReferenceTable {
   const referencesByKey = new Map<string, number>();
   const controlsByReference = new Map<number, ReferencedControl>();
-  const getKey = (control: ReferencedControl): string =>
-    `${control.documentId}:${control.elementId}`;
 
   return {
     assignReference(control) {
-      const elementRef = referencesByKey.get(getKey(control)) ?? referencesByKey.size + 1;
-      referencesByKey.set(getKey(control), elementRef);
+      const elementRef = referencesByKey.get(getControlKey(control)) ?? referencesByKey.size + 1;
+      referencesByKey.set(getControlKey(control), elementRef);
       controlsByReference.set(elementRef, control);
       return elementRef;
     },
-    findReference: (control) => referencesByKey.get(getKey(control)),
+    findReference: (control) => referencesByKey.get(getControlKey(control)),
     findControl: (elementRef) => controlsByReference.get(elementRef),
   };
 }

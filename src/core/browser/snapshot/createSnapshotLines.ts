@@ -16,6 +16,14 @@ const MAX_VALUE_LENGTH = 300;
 const MAX_OPTION_COUNT = 10;
 /** Of a longer list, such as countries, a few options show how the others are written. */
 const SAMPLE_OPTION_COUNT = 3;
+/** The value that a native input accepts, whatever format it displays. */
+const VALUE_FORMATS_BY_ROLE: Partial<Record<string, string>> = {
+  date: 'YYYY-MM-DD',
+  time: 'HH:MM',
+  'datetime-local': 'YYYY-MM-DDTHH:MM',
+  month: 'YYYY-MM',
+  week: 'YYYY-Www',
+};
 
 export function createSnapshotLines(content: PageContent, isDetailed = false): SnapshotLine[] {
   const items = content.items.filter((_, index) => !isRedundant(content.items, index));
@@ -52,6 +60,8 @@ function formatControl(control: ControlItem, isDetailed: boolean): string {
   const parts = [role, JSON.stringify(name)];
   if (value) parts.push(`= ${JSON.stringify(value.slice(0, MAX_VALUE_LENGTH))}`);
   parts.push(...states);
+  const valueFormat = VALUE_FORMATS_BY_ROLE[role];
+  if (valueFormat && !value) parts.push(`(${valueFormat})`);
   if (options) {
     const isComplete = isDetailed || options.length <= MAX_OPTION_COUNT;
     const listedOptions = isComplete ? options : options.slice(0, SAMPLE_OPTION_COUNT);

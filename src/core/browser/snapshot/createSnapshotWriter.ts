@@ -1,6 +1,9 @@
 import type { PageContent } from '../driver/PageDriver';
+import { addMonthHeadings, labelBareNumbers } from './changeContext';
 import { createReferenceTable, type ReferenceTable } from './createReferenceTable';
 import { createSnapshotLines, type SnapshotLine } from './createSnapshotLines';
+import { findLines } from './findLines';
+import { RANKS } from './rankItems';
 import { countLineTokens, selectLines } from './selectLines';
 import { subtractLines } from './subtractLines';
 
@@ -27,21 +30,22 @@ export function createSnapshotWriter(): SnapshotWriter {
 
   function writeSnapshot(content: PageContent): string {
     const lines = createSnapshotLines(content);
-    previous = { content, lines };
-    const body = lines.length > 0 ? formatSelection(lines, references) : ['(The page is empty.)'];
+    previous = { content, lines: labelBareNumbers(lines) };
+    const body =
+      lines.length > 0 ? formatSelection(lines, lines, references) : ['(The page is empty.)'];
     return [formatHeader(content), ...body].join('\n');
   }
 
   function writeChanges(content: PageContent): string {
     if (!previous || !isSamePage(previous.content, content)) return writeSnapshot(content);
-    const lines = createSnapshotLines(content);
+    const lines = labelBareNumbers(createSnapshotLines(content));
     const addedLines = subtractLines(lines, previous.lines);
     const removedLines = subtractLines(previous.lines, lines);
     previous = { content, lines };
     if (addedLines.length + removedLines.length === 0) return NO_CHANGES_TEXT;
     return [
       'Changes on the page:',
-      ...formatSelection(addedLines, references),
+      ...formatSelection(addMonthHeadings(addedLines, lines), lines, references),
       ...formatRemovals(removedLines, addedLines, references),
     ].join('\n');
   }
@@ -75,17 +79,24 @@ function formatLine({ item, text }: SnapshotLine, references: ReferenceTable): s
   return text.replace(/^\[(\d+)\]/, '($1)');
 }
 
-function formatSelection(lines: SnapshotLine[], references: ReferenceTable): string[] {
+/** `lines` is a subset of `pageLines`, to which the offset for `read_page` refers. */
+function formatSelection(
+  lines: SnapshotLine[],
+  pageLines: SnapshotLine[],
+  references: ReferenceTable,
+): string[] {
   const selectedLines = selectLines(lines);
   const texts = selectedLines.map((line) => formatLine(line, references));
-  const omittedLines = subtractLines(lines, selectedLines);
-  if (omittedLines.length === 0) return texts;
+  const selectedLineSet = new Set(selectedLines);
+  const omittedLines = lines.filter((line) => !selectedLineSet.has(line));
+  const nextLine = omittedLines.find(({ rank }) => rank <= RANKS.main) ?? omittedLines[0];
+  if (!nextLine) return texts;
   const controlCount = omittedLines.filter(({ item }) => item.kind === 'control').length;
   const fieldCount = omittedLines.filter(({ item }) => 'isField' in item && item.isField).length;
   const textCount = omittedLines.length - controlCount;
   return [
     ...texts,
-    `(Left out: ${controlCount} controls${fieldCount > 0 ? ` with ${fieldCount} fields` : ''}, ${textCount} text lines. Use read_page.)`,
+    `(Left out: ${controlCount} controls${fieldCount > 0 ? ` with ${fieldCount} fields` : ''}, ${textCount} text lines. Use read_page with a query or offset ${pageLines.indexOf(nextLine)}.)`,
   ];
 }
 
@@ -98,9 +109,9 @@ function formatRemovals(
     lines.flatMap(({ item }) => (item.kind === 'control' && references.findReference(item)) || []);
   const updatedReferences = new Set(listReferences(addedLines));
   const removals = [
-    ...listReferences(removedLines)
-      .filter((elementRef) => !updatedReferences.has(elementRef))
-      .map((elementRef) => `[${elementRef}]`),
+    ...formatReferenceRanges(
+      listReferences(removedLines).filter((elementRef) => !updatedReferences.has(elementRef)),
+    ),
     ...removedLines
       .filter(({ item }) => item.kind === 'text')
       .slice(0, MAX_REMOVED_TEXT_COUNT)
@@ -109,11 +120,15 @@ function formatRemovals(
   return removals.length > 0 ? [`Removed: ${removals.join(' ')}`] : [];
 }
 
-/** Returns the lines that hold every word of `query`, each with its neighbours. */
-function findLines(lines: SnapshotLine[], query: string): SnapshotLine[] {
-  const words = query.toLowerCase().split(/\s+/);
-  const matches = lines.map(({ text }) => words.every((word) => text.toLowerCase().includes(word)));
-  return lines.filter((_, index) => matches[index - 1] || matches[index] || matches[index + 1]);
+/** Writes consecutive references as one range, such as `[15-75]`. */
+function formatReferenceRanges(elementRefs: number[]): string[] {
+  const ranges: { first: number; last: number }[] = [];
+  for (const elementRef of [...elementRefs].sort((first, second) => first - second)) {
+    const range = ranges.at(-1);
+    if (range?.last === elementRef - 1) range.last = elementRef;
+    else ranges.push({ first: elementRef, last: elementRef });
+  }
+  return ranges.map(({ first, last }) => (first === last ? `[${first}]` : `[${first}-${last}]`));
 }
 
 function formatExcerpt(

@@ -6,8 +6,8 @@ import type { ActionRefusal, RefusalReason } from '../actionProtocol';
 export interface ActionResult extends ToolResult {
   /** Page text that explains `text`. It reaches the model as untrusted. */
   pageDetail?: string;
-  /** True when the page changed so much that the call's remaining actions are dropped. */
-  isLast?: boolean;
+  /** Set when the call's remaining actions are dropped. It follows "because" in the result. */
+  stopReason?: string;
   /** True when the page script did not touch the page. */
   isRefused?: boolean;
 }

@@ -46,7 +46,7 @@ export function createActOnPageTool(
             executeOneAction(runBrowser, action, executeAction),
           );
           results.push(result);
-          if (result.isError || result.isLast) break;
+          if (result.isError || result.stopReason) break;
         }
         return await reportResults(runBrowser, results, actions.length);
       } catch (error) {
@@ -131,7 +131,10 @@ async function reportResults(
 ): Promise<ToolResult> {
   const statusLines = listStatusLines(results);
   const skippedCount = actionCount - results.length;
-  if (skippedCount > 0) statusLines.push(`Skipped the last ${skippedCount} of the actions.`);
+  if (skippedCount > 0) {
+    const stopReason = results.at(-1)?.stopReason ?? `action ${results.length} failed`;
+    statusLines.push(`Skipped the last ${skippedCount} of the actions, because ${stopReason}.`);
+  }
 
   const changes = await catchPageError(async () => {
     if (results.at(-1)?.isError) runBrowser.state.content = null;

@@ -15,7 +15,7 @@ export function createReadPageTool(
   return {
     name: 'read_page',
     description:
-      'Read what a snapshot left out: the lines containing the words of query, or all lines from offset.',
+      'Read what a snapshot left out: the lines containing any word of query, or all lines from offset.',
     inputSchema,
     sideEffectLevel: 'none',
     describeStep: ({ query }) =>

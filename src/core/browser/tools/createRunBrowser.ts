@@ -100,6 +100,7 @@ function createInitialState(): RunBrowserState {
     lastTargetLabel: '',
     refusedInterruption: null,
     verificationPage: null,
+    suggestionKeys: new Set(),
     hasEnteredData: false,
     hasBlockedNavigation: false,
     hasUserOperatedPage: false,

@@ -1,5 +1,9 @@
 import type { StepDescription } from '../../runs/RunStep';
-import { PROFILE_FIELD_LABELS } from '../policy/profilePlaceholders';
+import {
+  describePlaceholders,
+  PROFILE_FIELD_LABELS,
+  removePlaceholders,
+} from '../policy/profilePlaceholders';
 
 const MAX_QUOTE_LENGTH = 48;
 
@@ -30,12 +34,15 @@ export function describeFillStep(
   const labels = Object.entries(PROFILE_FIELD_LABELS)
     .filter(([field]) => value.includes(`profile.${field}`))
     .map(([, label]) => label.toLowerCase());
-  const content = labels.length > 0 ? `your ${labels.join(' and ')}` : quoteText(value);
+  const isProfileOnly = labels.length > 0 && !/[\p{L}\p{N}]/u.test(removePlaceholders(value));
+  const content = isProfileOnly
+    ? `your ${labels.join(' and ')}`
+    : quoteText(describePlaceholders(value));
   if (kind === 'select') {
     const choice = fieldName ? `${content} for ${quoteText(fieldName)}` : content;
     return describeStep('select', `Chose ${choice}`, `Choosing ${choice}`);
   }
-  const suffix = labels.length === 0 && fieldName ? ` in ${quoteText(fieldName)}` : '';
+  const suffix = !isProfileOnly && fieldName ? ` in ${quoteText(fieldName)}` : '';
   return describeStep('type', `Typed ${content}${suffix}`, `Typing ${content}${suffix}`);
 }
 

@@ -1,8 +1,10 @@
 import type { PageContent } from '../driver/PageDriver';
-import type { ReferencedControl } from '../snapshot/createReferenceTable';
+import { getControlKey, type ReferencedControl } from '../snapshot/createReferenceTable';
 import type { ActionResult } from './ActionResult';
 import { observeEffects } from './observeEffects';
 import type { RunBrowser } from './RunBrowser';
+
+const MIN_SUGGESTION_MATCH_LENGTH = 3;
 
 /** Types or selects, then reads the field back once the page has reacted. */
 export async function executeFill(
@@ -13,7 +15,7 @@ export async function executeFill(
   const { documentId, elementId } = fill.control;
   const driver = runBrowser.getDriver();
   const before = runBrowser.state.content ?? (await runBrowser.readPage());
-  let hasSuggestions = false;
+  let newControls: ReferencedControl[] = [];
   const result = await observeEffects(runBrowser, async () => {
     const action = { kind, elementId, value };
     const outcome = await driver.sendCommand('performAction', action, { documentId });
@@ -23,15 +25,23 @@ export async function executeFill(
     if (!outcome.isFocused || driver.getOrigin(documentId) === null) return undefined;
 
     // Leaving a field makes the page validate it, but also closes its suggestions.
-    hasSuggestions = hasNewControl(before, await driver.readPage());
-    if (hasSuggestions || fill.control.role === 'combobox') return undefined;
+    newControls = listNewControls(before, await driver.readPage());
+    if (newControls.length > 0 || fill.control.role === 'combobox') return undefined;
     await driver.sendCommand('blurField', null, { documentId });
     await driver.waitForPageIdle(documentId);
     return undefined;
   });
   if (result.isError) return result;
-  if (result.isLast)
-    return hasSuggestions ? { ...result, summary: 'Suggestions appeared' } : result;
+  const suggestions = newControls.filter((control) => isSuggestion(control, value));
+  if (suggestions.length > 0) {
+    for (const control of suggestions) runBrowser.state.suggestionKeys.add(getControlKey(control));
+    return {
+      text: 'Done. Suggestions appeared: click one, or the site may refuse the text.',
+      summary: 'Suggestions appeared',
+      stopReason: 'a suggestion must be clicked first',
+    };
+  }
+  if (result.stopReason) return result;
 
   const field = runBrowser.state.content?.items.find(
     (item) =>
@@ -48,13 +58,19 @@ export async function executeFill(
   };
 }
 
-function hasNewControl(before: PageContent, after: PageContent): boolean {
-  const listControlKeys = ({ items }: PageContent): string[] =>
-    items.flatMap((item) =>
-      item.kind === 'control' ? `${item.documentId}:${item.elementId}` : [],
-    );
-  const previousKeys = new Set(listControlKeys(before));
-  return listControlKeys(after).some((key) => !previousKeys.has(key));
+function listNewControls(before: PageContent, after: PageContent): ReferencedControl[] {
+  const listControls = ({ items }: PageContent): ReferencedControl[] =>
+    items.filter((item) => item.kind === 'control');
+  const previousKeys = new Set(listControls(before).map(getControlKey));
+  return listControls(after).filter((control) => !previousKeys.has(getControlKey(control)));
+}
+
+/** Typing also reveals controls that are not suggestions, such as "Clear" or a further field. */
+function isSuggestion(control: ReferencedControl, typedText: string): boolean {
+  if (control.role === 'option' || control.isListItem) return true;
+  const repeatsText =
+    typedText.length >= MIN_SUGGESTION_MATCH_LENGTH && containsValue(control.name, typedText);
+  return control.role === 'button' && repeatsText;
 }
 
 /** An input mask may add punctuation and a prefix. */

@@ -17,10 +17,14 @@ export async function observeEffects(
 
   const after = await runBrowser.readPage();
   if (!isSamePage(before, after)) {
-    return { text: 'Done.', summary: `${quotePageTitle(after.title)} opened`, isLast: true };
+    return {
+      text: 'Done.',
+      summary: `${quotePageTitle(after.title)} opened`,
+      stopReason: 'a new page opened',
+    };
   }
   if (!hasDialog(before) && hasDialog(after)) {
-    return { text: 'Done.', summary: 'A panel opened', isLast: true };
+    return { text: 'Done.', summary: 'A panel opened', stopReason: 'a dialog opened' };
   }
   if (runBrowser.getDriver().isBusy()) {
     return { text: 'Done; the page is still loading.', summary: 'The page is still loading' };
