@@ -15,7 +15,7 @@ import {
 } from '../../test/acceptance/support/pageActions';
 import { findChromiumPath } from '../browser/findChromiumPath';
 import { REGULAR_VIEWPORT } from './displayVariants';
-import { spawnPreview } from './spawnPreview';
+import { spawnPreview } from '../server/spawnPreview';
 
 const OUTPUT_PATH = resolve(__dirname, '../../docs/images/screens.png');
 const RENDER_DELAY_MS = 1500;
@@ -70,7 +70,7 @@ async function joinScreens(browser: Browser, screens: Buffer[]): Promise<Buffer>
 }
 
 async function captureReadmeImage(): Promise<void> {
-  const previewUrl = process.env.PREVIEW_URL ?? (await spawnPreview());
+  const { url: previewUrl } = await spawnPreview();
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   const page = await browser.newPage({
     viewport: REGULAR_VIEWPORT,

@@ -13,7 +13,7 @@ import {
 } from './displayVariants';
 import { findAccessibilityProblems } from './findAccessibilityProblems';
 import type { ScreenshotFlow } from './ScreenshotFlow';
-import { spawnPreview } from './spawnPreview';
+import { spawnPreview } from '../server/spawnPreview';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../artifacts/screenshots');
 const FLOW_DIRECTORY = resolve(__dirname, 'flows');
@@ -49,7 +49,7 @@ async function captureScreenshots(): Promise<string[]> {
   });
   const variants = values.quick ? THEME_VARIANTS : ALL_VARIANTS;
   const allFlowNames = readdirSync(FLOW_DIRECTORY).map((fileName) => parse(fileName).name);
-  const previewUrl = process.env.PREVIEW_URL ?? (await spawnPreview());
+  const { url: previewUrl } = await spawnPreview();
   const browser = await chromium.launch({
     executablePath: findChromiumPath(),
     args: ['--disable-gpu'],

@@ -18,10 +18,6 @@ export async function deleteRuns(
   await database.runs.find({ selector: { id: { $in: runIds } } }).incrementalRemove();
 }
 
-export function deleteRun(dependencies: Dependencies, runId: string): Promise<void> {
-  return deleteRuns(dependencies, [runId]);
-}
-
 /** The message at `firstIndex` keeps its attachments, because it is about to be sent again. */
 export async function deleteOrphanedRecords(
   dependencies: Dependencies,

@@ -1,5 +1,5 @@
 import { map, type Observable } from 'rxjs';
-import { deleteRun } from '../chats/deleteChatRecords';
+import { deleteRuns } from '../chats/deleteChatRecords';
 import type { FileStorage } from '../device/DevicePlatform';
 import type { Database } from '../database/Database';
 import { toRecord } from '../database/toRecord';
@@ -39,9 +39,9 @@ export function createTaskStore({
       await document?.incrementalModify((task) => ({ ...task, ...getChanges(task) }));
     },
     async deleteTask(taskId) {
-      for (const run of await database.runs.find({ selector: { chatId: '', taskId } }).exec()) {
-        await deleteRun({ database, fileStorage: platform.fileStorage }, run.id);
-      }
+      const runs = await database.runs.find({ selector: { chatId: '', taskId } }).exec();
+      const runIds = runs.map(({ id }) => id);
+      await deleteRuns({ database, fileStorage: platform.fileStorage }, runIds);
       await database.task_checks.find({ selector: { taskId } }).remove();
       await (await database.tasks.findOne(taskId).exec())?.incrementalRemove();
     },

@@ -26,17 +26,20 @@ function isLinkToOtherPage(element: Element): boolean {
   );
 }
 
+/** Iterates without copying the siblings, of which a listing can have thousands. */
+function hasPricedTwin(element: Element, pricedElements: Set<Element>): boolean {
+  for (const sibling of element.parentElement?.children ?? []) {
+    const isSameKind =
+      sibling.localName === element.localName && sibling.classList[0] === element.classList[0];
+    if (sibling !== element && isSameKind && pricedElements.has(sibling)) return true;
+  }
+  return false;
+}
+
 /** A card has a link and a picture, and a sibling of the same kind that also shows a price. */
 function isCard(element: Element, pricedElements: Set<Element>): boolean {
-  const hasTwin = [...(element.parentElement?.children ?? [])].some(
-    (sibling) =>
-      sibling !== element &&
-      pricedElements.has(sibling) &&
-      sibling.localName === element.localName &&
-      sibling.classList[0] === element.classList[0],
-  );
   return (
-    hasTwin &&
+    hasPricedTwin(element, pricedElements) &&
     element.querySelector('img') !== null &&
     [...element.querySelectorAll('a')].some(isLinkToOtherPage)
   );
