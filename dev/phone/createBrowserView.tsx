@@ -32,10 +32,15 @@ export function createBrowserView({ server, event$ }: Bridge): ComponentType<Bro
     useEffect(() => {
       if (!isInteractive) return undefined;
       const { liveView } = server.browser.sessions[sessionId]!;
-      const subscription = attachUserInput(
-        viewRef.current!,
-        (input) => void liveView.dispatchInput(input),
-      );
+      const view = viewRef.current!;
+      let pendingInputCount = 0;
+      // The view is busy until the page has received every input, which a test can wait for.
+      const subscription = attachUserInput(view, (input) => {
+        view.ariaBusy = String(++pendingInputCount > 0);
+        void liveView.dispatchInput(input).finally(() => {
+          view.ariaBusy = String(--pendingInputCount > 0);
+        });
+      });
       return () => subscription.unsubscribe();
     }, [sessionId, isInteractive]);
 

@@ -30,6 +30,8 @@ async function payByCard({ page }: Phone) {
 }
 
 async function finishAndExpectOneOrder(phone: Phone) {
+  // The chat now holds a signed-in page, so reopening a site that the user did not name needs consent.
+  await getButton(phone.page, 'Allow').click();
   await getButton(phone.page, 'Enter details').click();
   await payByCard(phone);
   await submitAndHandBack(phone, '\t\t\t123456\n');

@@ -15,6 +15,7 @@ export async function typeInLivePage(page: Page, text: string) {
   for (const character of text) {
     await page.keyboard.press({ '\t': 'Tab', '\n': 'Enter' }[character] ?? character);
   }
+  await view.and(page.locator('[aria-busy=false]')).waitFor();
 }
 
 /** Submits the live page's form with `keys`, and taps Done. */
