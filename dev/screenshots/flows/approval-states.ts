@@ -36,7 +36,6 @@ export const runFlow: ScreenshotFlow = async ({ page, control, loadSampleData },
   await capture('run-expired');
   await getButton(page, 'Back').last().click();
   await sendMessage(page, BOOKING_REQUEST);
-  await getButton(page, CONSENT_LABEL).click();
   await getButton(page, 'Decline').click();
   await getText(page, 'You declined').waitFor();
   await capture('run-declined');

@@ -51,9 +51,11 @@ export const runFlow: ScreenshotFlow = async (phone, capture) => {
   await getButton(page, 'Continue').click();
   await getText(page, 'Thinking').waitFor();
   await capture('chat-thinking');
-  await control((preview) => {
-    preview.advanceTime(15 * 60_000);
-    preview.networkCondition$.next('normal');
+  await control(({ platform: { clock }, networkCondition$ }) => {
+    // `advanceTime` would also fire the model request's timeout.
+    const { getNow } = clock;
+    clock.getNow = (): number => getNow() + 15 * 60_000;
+    networkCondition$.next('normal');
   });
   await getText(page, 'Step limit reached').waitFor();
   await capture('run-step-limit');
