@@ -24,6 +24,7 @@ const CITIES = [
   },
 ];
 const HOURLY_CODES = [2, 2, 2, 3, 3, 61, 61, 63, 61, 3, 2, 1];
+const DAILY_CODES = [61, 3, 2, 63, 1, 0, 2];
 const HOURLY_CELSIUS = [12, 13, 13, 14, 13, 12, 11, 10, 10, 9, 9, 8];
 
 function createForecast(unit: string | null, now: number): object {
@@ -45,11 +46,11 @@ function createForecast(unit: string | null, now: number): object {
       is_day: HOURLY_CODES.map(() => 1),
     },
     daily: {
-      time: [hourStart],
-      weather_code: [61],
-      temperature_2m_max: [convertTemperature(14)],
-      temperature_2m_min: [convertTemperature(8)],
-      precipitation_probability_max: [70],
+      time: DAILY_CODES.map((_code, index) => hourStart + index * 86_400),
+      weather_code: DAILY_CODES,
+      temperature_2m_max: DAILY_CODES.map(() => convertTemperature(14)),
+      temperature_2m_min: DAILY_CODES.map(() => convertTemperature(8)),
+      precipitation_probability_max: DAILY_CODES.map((code) => (code >= 61 ? 70 : 10)),
     },
   };
 }

@@ -27,6 +27,8 @@ export interface ControlItem {
   value?: string;
   secretKind?: SecretKind;
   options?: string[];
+  /** A placeholder that shows how to write the value, such as `DD/MM/YYYY`. */
+  valueFormat?: string;
   linkUrl?: string;
   states: string[];
   isField: boolean;

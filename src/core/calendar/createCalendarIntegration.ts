@@ -66,7 +66,10 @@ function defineCreate({ calendar, localTime }: Dependencies): Operation {
         },
         describeEvent(localTime, details),
       ),
-      execute: () => calendar.createEvent(details).then(() => 'Added.'),
+      execute: () =>
+        calendar
+          .createEvent(details)
+          .then(() => `Added for ${localTime.formatForModel(details.startsAt)}.`),
     };
   });
 }
@@ -132,7 +135,7 @@ export function createCalendarIntegration(dependencies: Dependencies): Integrati
   return {
     name: 'calendar',
     toolName: 'use_calendar',
-    usageNote: 'ISO times. After a booking, offer to add it.',
+    usageNote: 'Local ISO times. After a booking, offer to add it.',
     sharedData: 'the events that the assistant looks up',
     operations: {
       list: defineRangeRead(dependencies, (events) =>

@@ -35,7 +35,12 @@ function defineCreate({ reminders, localTime }: Dependencies): Operation {
           },
           { Reminder: title, Due: dueAt === null ? null : localTime.formatForUser(dueAt) },
         ),
-        execute: () => reminders.createReminder({ title, dueAt }).then(() => 'Added.'),
+        execute: () =>
+          reminders
+            .createReminder({ title, dueAt })
+            .then(() =>
+              dueAt === null ? 'Added.' : `Added for ${localTime.formatForModel(dueAt)}.`,
+            ),
       };
     },
   );
@@ -80,6 +85,7 @@ export function createRemindersIntegration(dependencies: Dependencies): Integrat
   return {
     name: 'reminders',
     toolName: 'use_reminders',
+    usageNote: 'due is a local ISO time.',
     sharedData: 'the reminders that the assistant looks up',
     operations: {
       list: defineOperation(z.object({}), () => ({

@@ -60,6 +60,7 @@ export function createWeatherIntegration(dependencies: Dependencies): Integratio
   return {
     name: 'weather',
     toolName: 'use_weather',
+    usageNote: 'Covers 7 days.',
     sharedData: 'the forecasts that the assistant looks up',
     operations: {
       forecast: defineOperation(z.object({ city: z.string().max(100).optional() }), ({ city }) => ({

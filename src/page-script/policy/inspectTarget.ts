@@ -7,8 +7,8 @@ import { getControlRole, isEditingHost, isFieldElement } from '../dom/controls';
 import { getControlName } from '../dom/getControlName';
 import { getVisibleText } from '../dom/visibleText';
 import { getSecretKind } from './getSecretKind';
-import { listFields, readFormFacts } from './readFormFacts';
-import { readAmountText, readHeadingText, readSummaryRows } from './readSummary';
+import { listFields, readFormFacts, readNearbyFields } from './readFormFacts';
+import { listContainers, readAmountText, readHeadingText, readSummaryRows } from './readSummary';
 
 const MAX_LABEL_LENGTH = 160;
 /** An overlay with more text is the page itself, with a link to its cookie policy. */
@@ -70,6 +70,7 @@ function readTargetFacts(element: Element, isEnterKey: boolean): TargetFacts {
     secretKind: getSecretKind(element),
     isSubmit: isImplicitSubmit || submitter !== undefined,
     form: form && readFormFacts(form, submitter),
+    nearbyFields: form || isField ? [] : readNearbyFields(listContainers(control)),
     amountText: readAmountText(control, label),
     headingText: readHeadingText(control),
     summaryRows: readSummaryRows(control),

@@ -27,6 +27,13 @@ export function listFields(form: HTMLFormElement | null): FieldElement[] {
     .filter((field) => field.form === form && !field.disabled);
 }
 
+/** Reads the visible fields without a form in the nearest of `containers` that has any. */
+export function readNearbyFields(containers: Element[]): FieldFacts[] {
+  const fields = listFields(null).filter((field) => getVisibleTarget(field) !== null);
+  const container = containers.find((each) => fields.some((field) => each.contains(field)));
+  return fields.filter((field) => container?.contains(field)).map(readFieldFacts);
+}
+
 function readFieldFacts(field: FieldElement): FieldFacts {
   const isHidden = getVisibleTarget(field) === null;
   const secretKind = getSecretKind(field);

@@ -16,7 +16,7 @@ const MAX_ROW_COUNT = 8;
 const MAX_ROW_TEXT_LENGTH = 120;
 
 /** Returns the containers of `target`, nearest first, up to its dialog or the main content. */
-function listContainers(target: Element): Element[] {
+export function listContainers(target: Element): Element[] {
   const ancestors = listAncestors(target);
   const boundaryIndex = ancestors.findIndex((ancestor) =>
     ancestor.matches('dialog,[role=dialog],[role=alertdialog],main,body'),
@@ -62,7 +62,17 @@ export function readSummaryRows(target: Element): TargetFacts['summaryRows'] {
 export function readHeadingText(target: Element): string | null {
   for (const container of listContainers(target)) {
     const heading = [...container.querySelectorAll('h1,h2,h3')].find(isElementVisible);
-    if (heading) return getVisibleText(heading).slice(0, MAX_ROW_TEXT_LENGTH) || null;
+    if (heading) return describeHeading(heading).slice(0, MAX_ROW_TEXT_LENGTH) || null;
   }
   return null;
+}
+
+/** A heading such as "Your details" is joined with a line below it that has a date or a number. */
+function describeHeading(heading: Element): string {
+  const nextElement = heading.nextElementSibling;
+  const nextText =
+    nextElement?.matches('p') && isElementVisible(nextElement) ? getVisibleText(nextElement) : '';
+  const headingText = getVisibleText(heading);
+  const isSummaryLine = /\d/.test(nextText) && !AMOUNT.test(nextText);
+  return isSummaryLine && !/\d/.test(headingText) ? `${headingText}: ${nextText}` : headingText;
 }

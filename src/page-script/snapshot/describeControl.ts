@@ -7,6 +7,8 @@ import { getVisibleText, normalizeText } from '../dom/visibleText';
 import { getSecretKind } from '../policy/getSecretKind';
 
 const DAYS_PER_WEEK = 7;
+const FORMAT_PLACEHOLDER =
+  /^.{0,20}?([a-z]{2,4}\s?[./-]\s?[a-z]{2,4}\s?[./-]\s?[a-z]{2,4}|mm\s?\/\s?yy).{0,10}$/i;
 const STATE_SELECTORS = {
   checked: 'input:checked,[aria-checked=true]',
   selected: '[aria-selected=true],[aria-pressed=true]',
@@ -43,6 +45,9 @@ export function describeControl(element: Element, role: string, region: PageRegi
     item.options = listOptionLabels(element);
   } else if (item.isField && !isToggleInput(element)) {
     item.value = normalizeText(getFieldValue(element));
+    const placeholder = element.getAttribute('placeholder') ?? '';
+    const isFormat = element.hasAttribute('pattern') || FORMAT_PLACEHOLDER.test(placeholder);
+    if (isFormat && placeholder && placeholder !== item.name) item.valueFormat = placeholder;
   } else if (role === 'combobox' && getVisibleText(element) !== item.name) {
     item.value = getVisibleText(element);
   }

@@ -53,3 +53,20 @@ test.each(['€149 per night', '149 € pro Nacht', '$20/person'])(
     });
   },
 );
+
+const FORMLESS_BOOKING = `<h1>Guest details</h1><p>Double room, 12 to 14 March</p>
+  <div><input aria-label="Arrival" value="Evening"><button>Book</button></div>`;
+
+test('lists the fields around a button that has no form', async () => {
+  const run = await startPageRun(FORMLESS_BOOKING, [clickControl('Book')]);
+
+  expect((await run.waitForApproval()).fields).toEqual([{ label: 'Arrival', value: 'Evening' }]);
+});
+
+test('adds the summary line to a generic heading', async () => {
+  const run = await startPageRun(FORMLESS_BOOKING, [clickControl('Book')]);
+
+  expect((await run.waitForApproval()).details).toEqual([
+    { label: 'For', value: 'Guest details: Double room, 12 to 14 March' },
+  ]);
+});

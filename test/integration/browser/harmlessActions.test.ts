@@ -92,3 +92,25 @@ test.each<[string, string, ...Call[]]>([
 
   expect(listPosts('/commit')).toEqual([]);
 });
+
+test('chooses an unmarked dropdown option without a prompt', async () => {
+  const result = await getLastResult(
+    `<div onclick="list.hidden = false">Choose a dentist ▾</div>
+    <div id="list" hidden><div onclick="list.textContent = 'Chosen'">Dr Okafor</div></div>`,
+    [clickControl('Choose a dentist ▾'), clickControl('Dr Okafor')],
+  );
+
+  expect(result).toContain('Chosen');
+});
+
+test('reports the state of a checkbox after a click', async () => {
+  const html = '<label><input type="checkbox" checked> Offers</label>';
+
+  expect(await getLastResult(html, [clickControl('Offers')])).toContain('Now unchecked');
+});
+
+test('shows a placeholder that gives the format of a field', async () => {
+  const html = '<label>Born <input placeholder="DD/MM/YYYY"></label>';
+
+  expect(await getLastResult(html)).toContain('textbox "Born" (DD/MM/YYYY)');
+});

@@ -22,7 +22,7 @@ export interface ActionFacts {
   target: TargetFacts;
   /** True once the agent has chosen or typed anything on this site. */
   hasEnteredData: boolean;
-  /** True when the target appeared as a suggestion for typed text. */
+  /** True when the target appeared as a suggestion for typed text, or as a dropdown's option. */
   isSuggestion: boolean;
   /** The model's own label. It can add a prompt and never removes one. */
   isMarkedFinal: boolean;

@@ -16,12 +16,14 @@ const TITLES: Partial<Record<ApprovalRequest['kind'], string>> = {
 /** Builds the approval sheet's content from what the app read. No part of it is model text. */
 export function createApprovalRequest(facts: {
   kind: ApprovalRequest['kind'];
-  target: PageSummary & Pick<TargetFacts, 'label' | 'isSubmit' | 'form'>;
+  target: PageSummary & Pick<TargetFacts, 'label' | 'isSubmit' | 'form' | 'nearbyFields'>;
   origin: string;
   profile: UserProfile;
 }): ApprovalRequest {
   const { kind, target, origin, profile } = facts;
-  const fields = (target.form?.fields ?? []).flatMap((field) => describeField(field, profile));
+  const fields = (target.form?.fields ?? target.nearbyFields ?? []).flatMap((field) =>
+    describeField(field, profile),
+  );
   const summaryRows = target.summaryRows.filter(
     (row) => !fields.some(({ value }) => value === row.value),
   );

@@ -1,7 +1,8 @@
 import { PageError } from '../driver/PageError';
 import type { Allowance } from '../requests/createRequestGate';
-import type { ReferencedControl } from '../snapshot/createReferenceTable';
+import { getControlKey, type ReferencedControl } from '../snapshot/createReferenceTable';
 import { createRefusalResult, type ActionResult } from '../tools/ActionResult';
+import { listNewControls } from '../tools/listNewControls';
 import { observeEffects } from '../tools/observeEffects';
 import type { RunBrowser } from '../tools/RunBrowser';
 import { CHOICE_LABEL, LATER_STEP_LABEL, SELECT_LABEL } from './keywords';
@@ -11,6 +12,7 @@ import type { TargetInspection } from './policyProtocol';
 /** How long an approval stays open for a page that has sent nothing by the time it is idle. */
 const DELAYED_REQUEST_TIMEOUT_MS = 2500;
 const MAX_EXTRA_IDLE_WAIT_COUNT = 3;
+const DROPDOWN_CARET = /[▾▼⌄]$/;
 
 export interface Press {
   kind: 'click' | 'enter';
@@ -19,9 +21,26 @@ export interface Press {
 }
 
 /** Presses a harmless target if it is as inspected. */
-export function executePress(runBrowser: RunBrowser, press: Press): Promise<ActionResult> {
-  const isLaterStep = LATER_STEP_LABEL.test(press.inspection.facts.label);
-  return pressTarget(runBrowser, press, isLaterStep ? 'later_step' : 'harmless');
+export async function executePress(runBrowser: RunBrowser, press: Press): Promise<ActionResult> {
+  const { label, role } = press.inspection.facts;
+  const before = runBrowser.state.content ?? (await runBrowser.readPage());
+  const level = LATER_STEP_LABEL.test(label) ? 'later_step' : 'harmless';
+  const result = await pressTarget(runBrowser, press, level);
+  const after = runBrowser.state.content;
+  if (!after || result.isError || result.stopReason) return result;
+
+  if (role === 'combobox' || DROPDOWN_CARET.test(label)) {
+    // A dropdown's options often have no role, and choosing one is as harmless as opening it.
+    const options = listNewControls(before, after).filter(({ name }) => name !== '');
+    for (const option of options) runBrowser.state.suggestionKeys.add(getControlKey(option));
+  }
+  const pressedControl = after.items.find(
+    (item) => item.kind === 'control' && getControlKey(item) === getControlKey(press.control),
+  );
+  if (role !== 'checkbox' || pressedControl?.kind !== 'control') return result;
+  return pressedControl.states.includes('checked')
+    ? { ...result, text: 'Done. Now checked.', summary: 'Now ticked' }
+    : { ...result, text: 'Done. Now unchecked.', summary: 'Now unticked' };
 }
 
 /** The approval covers the press's requests and automatic form redirects until the page is idle. */

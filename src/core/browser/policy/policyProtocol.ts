@@ -38,6 +38,8 @@ export interface TargetFacts {
   /** True when the action submits `form`. */
   isSubmit: boolean;
   form: FormFacts | null;
+  /** For a target without a form: the visible fields around it, which its script may send. */
+  nearbyFields?: FieldFacts[];
   /** The amount nearest to the target, with its currency and any unit, as the page writes it. */
   amountText: string | null;
   /** The nearest heading, which usually names what the action is about. */

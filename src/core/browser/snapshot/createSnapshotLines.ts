@@ -60,7 +60,7 @@ function formatControl(control: ControlItem, isDetailed: boolean): string {
   const parts = [role, JSON.stringify(name)];
   if (value) parts.push(`= ${JSON.stringify(value.slice(0, MAX_VALUE_LENGTH))}`);
   parts.push(...states);
-  const valueFormat = VALUE_FORMATS_BY_ROLE[role];
+  const valueFormat = VALUE_FORMATS_BY_ROLE[role] ?? control.valueFormat;
   if (valueFormat && !value) parts.push(`(${valueFormat})`);
   if (options) {
     const isComplete = isDetailed || options.length <= MAX_OPTION_COUNT;

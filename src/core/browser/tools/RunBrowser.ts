@@ -32,7 +32,7 @@ export interface RunBrowserState {
   refusedInterruption: { details: DetailRow[] } | null;
   /** The page on which an approved action asked for a code, until the user has entered it. */
   verificationPage: PageContent | null;
-  /** The controls that appeared as suggestions for typed text. */
+  /** The controls that appeared as suggestions for typed text, or as a dropdown's options. */
   suggestionKeys: Set<string>;
   hasUserOperatedPage: boolean;
   hasEnteredData: boolean;

@@ -1,6 +1,6 @@
-import type { PageContent } from '../driver/PageDriver';
 import { getControlKey, type ReferencedControl } from '../snapshot/createReferenceTable';
 import type { ActionResult } from './ActionResult';
+import { listNewControls } from './listNewControls';
 import { observeEffects } from './observeEffects';
 import type { RunBrowser } from './RunBrowser';
 
@@ -56,13 +56,6 @@ export async function executeFill(
     pageDetail: `The field holds ${JSON.stringify(field.value ?? '')}`,
     isError: true,
   };
-}
-
-function listNewControls(before: PageContent, after: PageContent): ReferencedControl[] {
-  const listControls = ({ items }: PageContent): ReferencedControl[] =>
-    items.filter((item) => item.kind === 'control');
-  const previousKeys = new Set(listControls(before).map(getControlKey));
-  return listControls(after).filter((control) => !previousKeys.has(getControlKey(control)));
 }
 
 /** Typing also reveals controls that are not suggestions, such as "Clear" or a further field. */
