@@ -52,6 +52,11 @@ function scoreProximity(headingDistance: number | null): number {
   return Math.max(3 - Math.log2(1 + distance / 280), -2);
 }
 
+/** True for an amount that the page labels as shipping, a saving, an instalment or the like. */
+export function isOtherAmount({ textBefore, textAfter }: PriceCandidate): boolean {
+  return OTHER_AMOUNT_LABEL.test(textBefore) || OTHER_AMOUNT_SUFFIX.test(textAfter);
+}
+
 /** Returns how much the page presents `candidate` as the amount that a buyer pays. */
 export function scoreCandidate(candidate: PriceCandidate): number {
   const { textBefore, textAfter, fontScale, isInListing, headingDistance } = candidate;

@@ -4,6 +4,7 @@ import type { ProductFacts } from '../browser/productProtocol';
 import { loadProductFacts } from '../prices/loadProductFacts';
 import { rankPrices, type RankedPrice } from '../prices/rankPrices';
 import { findVariantPrice, readStock } from '../prices/readVariant';
+import { isOtherAmount } from '../prices/scoreCandidate';
 import { selectPrice } from '../prices/selectPrice';
 import { delimitUntrustedText } from '../tools/delimitUntrustedText';
 import type { SingleActionTool } from '../tools/Tool';
@@ -60,8 +61,9 @@ export async function readPriceSample(
   const storedLocator = task.followedPrice?.locator ?? null;
   const knownPrice = selectPrice(prices, storedLocator);
   if (!knownPrice && facts.obstacle) throw new CheckError(facts.obstacle);
+  const hasPossiblePrice = prices.some(({ candidate }) => !isOtherAmount(candidate));
   const price =
-    knownPrice ?? (prices.length > 0 ? await askModelForPrice(context, facts, prices) : undefined);
+    knownPrice ?? (hasPossiblePrice ? await askModelForPrice(context, facts, prices) : undefined);
   if (!price) throw new CheckError('no_price');
 
   const money = task.variant ? findVariantPrice(facts, task.variant, price.money) : price.money;

@@ -105,7 +105,7 @@ function describeEarlierSteps({ approvals }: Run): string {
     .filter(({ state }) => state === 'executed')
     .map(({ actionLabel }) => `“${actionLabel}”`);
   return executedLabels.length > 0
-    ? `${executedLabels.join(' and ')} went through earlier. Only the ticked steps happened.`
+    ? `${executedLabels.join(' and ')} was already approved and sent. Check the site before you repeat it.`
     : 'Nothing was paid, booked or sent. Only the ticked steps happened.';
 }
 

@@ -56,7 +56,7 @@ test('orders once after a restart at the one-time code', async ({ phone }) => {
 
   await phone.relaunch();
   await getButton(phone.page, 'Review').click();
-  await getText(phone.page, /“Place order” went through earlier/).waitFor();
+  await getText(phone.page, /“Place order” was already approved and sent/).waitFor();
   await getButton(phone.page, 'Continue').click();
 
   await finishAndExpectOneOrder(phone);

@@ -17,16 +17,14 @@ async function collectEvents(onEvent: (controller: AbortController) => void = ()
   const { models } = await setUpOnDeviceModel('available');
   const controller = new AbortController();
   const events: ModelEvent[] = [];
-  for await (const event of models
-    .createModelClient(ON_DEVICE_MODEL)
-    .sendMessages(
-      {
-        systemPrompt: '',
-        tools: [],
-        messages: [{ role: 'user', parts: [{ kind: 'text', text: 'Hi' }] }],
-      },
-      controller.signal,
-    )) {
+  for await (const event of models.createModelClient(ON_DEVICE_MODEL).sendMessages(
+    {
+      systemPrompt: '',
+      tools: [],
+      messages: [{ role: 'user', parts: [{ kind: 'text', text: 'Hi' }] }],
+    },
+    controller.signal,
+  )) {
     events.push(event);
     onEvent(controller);
   }

@@ -86,6 +86,7 @@ test.each([
   ['currency_changed', renderPrice('€30.00')],
   ['bot_check', '<h1>Verify you are human</h1>'],
   ['no_price', '<h1>Tent</h1>'],
+  ['no_price', '<p>Free shipping over $50</p><h1>Page not found</h1>'],
 ])('records %s silently and keeps the baseline', async (expectedKind, html) => {
   const app = await followPage(renderPrice('$45.00'));
 
