@@ -24,7 +24,7 @@ function formatInspection({ snapshot, promptCount, price, durationMs, error }: I
 }
 
 /** Usage: `inspect:page [--live] [URL [CLICK_TARGET_NAME]]`. Without a URL it reads JSON Lines. */
-async function main(): Promise<void> {
+async function inspectPages(): Promise<void> {
   const { values, positionals } = parseArgs({
     options: { live: { type: 'boolean' } },
     allowPositionals: true,
@@ -48,7 +48,7 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: unknown) => {
+inspectPages().catch((error: unknown) => {
   console.error(error);
   process.exitCode = 1;
 });

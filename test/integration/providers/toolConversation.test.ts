@@ -29,16 +29,19 @@ server.on(
 beforeAll(() => server.start().then(() => undefined));
 afterAll(() => server.stop());
 
-const containing = (item: object) => expect.arrayContaining([expect.objectContaining(item)]);
+const matchArrayWith = (item: object) => expect.arrayContaining([expect.objectContaining(item)]);
 const CHAT_BODY = {
   stream: true,
-  tools: containing({ function: expect.objectContaining({ name: 'ask_user' }) }),
-  messages: containing({ role: 'tool', content: expect.stringContaining('Friday') }),
+  tools: matchArrayWith({ function: expect.objectContaining({ name: 'ask_user' }) }),
+  messages: matchArrayWith({ role: 'tool', content: expect.stringContaining('Friday') }),
 };
 const RESPONSES_BODY = {
   store: false,
   include: expect.arrayContaining(['reasoning.encrypted_content']),
-  input: containing({ type: 'function_call_output', output: expect.stringContaining('Friday') }),
+  input: matchArrayWith({
+    type: 'function_call_output',
+    output: expect.stringContaining('Friday'),
+  }),
 };
 
 const CASES: Record<ProviderKind, { basePath: string; path: string; expectedBody: object }> = {
@@ -46,13 +49,13 @@ const CASES: Record<ProviderKind, { basePath: string; path: string; expectedBody
     basePath: '/v1beta',
     path: ':streamGenerateContent',
     expectedBody: {
-      contents: containing({ parts: containing({ functionResponse: expect.anything() }) }),
+      contents: matchArrayWith({ parts: matchArrayWith({ functionResponse: expect.anything() }) }),
     },
   },
   openai: {
     basePath: '/v1',
     path: '/responses',
-    expectedBody: { ...RESPONSES_BODY, tools: containing({ strict: false }) },
+    expectedBody: { ...RESPONSES_BODY, tools: matchArrayWith({ strict: false }) },
   },
   xai: { basePath: '/v1', path: '/responses', expectedBody: RESPONSES_BODY },
   anthropic: {
@@ -61,7 +64,7 @@ const CASES: Record<ProviderKind, { basePath: string; path: string; expectedBody
     expectedBody: {
       max_tokens: 32_000,
       cache_control: { type: 'ephemeral' },
-      messages: containing({ content: containing({ type: 'tool_result' }) }),
+      messages: matchArrayWith({ content: matchArrayWith({ type: 'tool_result' }) }),
     },
   },
   openrouter: {
@@ -79,7 +82,7 @@ const CASES: Record<ProviderKind, { basePath: string; path: string; expectedBody
     path: '/chat/completions',
     expectedBody: {
       ...CHAT_BODY,
-      messages: containing({ role: 'assistant', reasoning_content: '' }),
+      messages: matchArrayWith({ role: 'assistant', reasoning_content: '' }),
     },
   },
   mistral: {
@@ -87,7 +90,7 @@ const CASES: Record<ProviderKind, { basePath: string; path: string; expectedBody
     path: '/chat/completions',
     expectedBody: {
       ...CHAT_BODY,
-      messages: containing({ tool_call_id: expect.stringMatching(/^[A-Za-z0-9]{9}$/) }),
+      messages: matchArrayWith({ tool_call_id: expect.stringMatching(/^[A-Za-z0-9]{9}$/) }),
     },
   },
   custom_openai: { basePath: '/v1', path: '/chat/completions', expectedBody: CHAT_BODY },

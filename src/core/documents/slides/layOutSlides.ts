@@ -73,7 +73,7 @@ function fitText(text: string, frame: Frame, maxFontSize: number): FittedText {
 }
 
 /** Groups consecutive items so that the heights of each group add up to at most `maxHeight`. */
-function paginate<Item extends { text: string; height: number }>(
+function paginateItems<Item extends { text: string; height: number }>(
   items: readonly Item[],
   maxHeight: number,
 ): Item[][] {
@@ -113,7 +113,7 @@ function layOutBullets(bullets: readonly string[], fontSize: number): SlideBody[
     text,
     height: estimateHeight(text, fontSize, FRAMES.body.width - indent) + spacing,
   }));
-  return paginate(items, FRAMES.body.height).map((page) => ({
+  return paginateItems(items, FRAMES.body.height).map((page) => ({
     kind: 'bullets',
     fontSize,
     bullets: page.map(({ text }) => text),
@@ -137,7 +137,7 @@ function layOutTable(rows: string[][], fontSize: number): SlideBody[] {
     return { cells, text: cells.join(' '), height };
   });
   if (!header) return [];
-  return paginate(bodyRows, FRAMES.body.height - header.height).map((page) => ({
+  return paginateItems(bodyRows, FRAMES.body.height - header.height).map((page) => ({
     kind: 'table',
     rows: [header, ...page].map(({ cells }) => cells),
     rowHeights: [header, ...page].map(({ height }) => height),

@@ -4,56 +4,61 @@ import { beforeAll, expect, test } from 'vitest';
 import type { Call, setUpBrowserHarness } from '../setUpBrowserHarness';
 import type { WidgetName } from './renderWidget';
 
-const click = (name: string): Call => [{ action: 'click', name }];
-const type = (name: string, value: string): Call => [{ action: 'type', name, value }];
+const clickControl = (name: string): Call => [{ action: 'click', name }];
+const typeText = (name: string, value: string): Call => [{ action: 'type', name, value }];
 
 const CASES: [title: string, widget: WidgetName, calls: Call[], expectedState: string][] = [
-  ['types in a controlled text input', 'reactText', [type('City', 'Porto')], 'Porto'],
-  ['types in a controlled date input', 'reactDate', [type('Day', '2031-03-01')], '2031-03-01'],
-  ['clicks a div with a React handler', 'reactDiv', [click('Show more')], 'Opened'],
-  ['picks from a MUI select', 'muiSelect', [click('City'), click('Porto')], 'Porto'],
+  ['types in a controlled text input', 'reactText', [typeText('City', 'Porto')], 'Porto'],
+  ['types in a controlled date input', 'reactDate', [typeText('Day', '2031-03-01')], '2031-03-01'],
+  ['clicks a div with a React handler', 'reactDiv', [clickControl('Show more')], 'Opened'],
+  ['picks from a MUI select', 'muiSelect', [clickControl('City'), clickControl('Porto')], 'Porto'],
   [
     'picks from a MUI autocomplete',
     'muiAutocomplete',
-    [type('City', 'Por'), click('Portland')],
+    [typeText('City', 'Por'), clickControl('Portland')],
     'Portland',
   ],
-  ['checks a MUI checkbox without a label', 'muiCheckbox', [click('Terrace')], 'true'],
-  ['picks from react-select', 'reactSelect', [click('City'), click('Porto')], 'Porto'],
+  ['checks a MUI checkbox without a label', 'muiCheckbox', [clickControl('Terrace')], 'true'],
+  [
+    'picks from react-select',
+    'reactSelect',
+    [clickControl('City'), clickControl('Porto')],
+    'Porto',
+  ],
   [
     'picks from react-select without search',
     'reactSelectWithoutSearch',
-    [click('City'), click('Porto')],
+    [clickControl('City'), clickControl('Porto')],
     'Porto',
   ],
   [
     'picks a suggestion that loads late',
     'asyncSelect',
-    [type('City', 'Por'), click('Porto')],
+    [typeText('City', 'Por'), clickControl('Porto')],
     'Porto',
   ],
   [
     'picks a day in the second of two months',
     'calendar',
-    [click('Tuesday, April 29th, 2031')],
+    [clickControl('Tuesday, April 29th, 2031')],
     'Tue Apr 29 2031',
   ],
   [
     'picks a day after paging a calendar',
     'calendar',
-    [click('Go to the Next Month'), click('Thursday, May 15th, 2031')],
+    [clickControl('Go to the Next Month'), clickControl('Thursday, May 15th, 2031')],
     'Thu May 15 2031',
   ],
   [
     'types in a masked phone input',
     'maskedPhone',
-    [type('Phone', '5035550177')],
+    [typeText('Phone', '5035550177')],
     '+1 (503) 555-0177',
   ],
   [
     'replaces the text of a Tiptap editor',
     'richText',
-    [type('Note', 'Window seat')],
+    [typeText('Note', 'Window seat')],
     'Window seat',
   ],
 ];
