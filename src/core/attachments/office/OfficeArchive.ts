@@ -43,10 +43,6 @@ export function selectElements(element: XmlElement, ...localNames: string[]): Xm
   );
 }
 
-function findDescendants(element: XmlElement, localName: string): XmlElement[] {
-  return DomUtils.findAll((descendant) => getLocalName(descendant) === localName, element.children);
-}
-
 /** Reads an attribute that has a namespace prefix, such as `w:val` or `r:id`. */
 export function getPrefixedAttribute(element: XmlElement | undefined, localName: string): string {
   const attributes = Object.entries(element?.attribs ?? {});
