@@ -26,8 +26,10 @@ test('disables Send and says why when the model reads no images', async () => {
 
 test('erases a removed attachment', async () => {
   const { platform } = await renderDraftWithPhoto(true);
+  const listAttachmentFiles = () => platform.fileStorage.listFiles('attachments');
+  expect(await listAttachmentFiles()).toHaveLength(1);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Remove Receipt.jpg' }));
 
-  await waitFor(() => expect(platform.fileStorage.files.size).toBe(0));
+  await waitFor(async () => expect(await listAttachmentFiles()).toEqual([]));
 });
